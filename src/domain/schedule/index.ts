@@ -1,0 +1,3 @@
+export * from './dayCalendar';
+export * from './daySchedule';
+export * from './sunTimes';

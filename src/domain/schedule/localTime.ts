@@ -1,0 +1,35 @@
+import { DateTime, IANAZone } from 'luxon';
+
+export const MS_PER_MINUTE = 60_000;
+const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+
+/** A calendar date (YYYY-MM-DD) in an IANA time zone. */
+export type LocalDate = { isoDate: string; timeZone: string };
+
+// Each offset lookup formats a date through Intl, which is too slow to repeat for every arrival of a slider step.
+const midnightOffsetCache = new Map<string, number>();
+
+function getOffsetAtUtcMidnight(timeZone: string, epochDay: number): number {
+  const key = `${timeZone} ${epochDay}`;
+  const offsetMinutes = midnightOffsetCache.get(key) ?? IANAZone.create(timeZone).offset(epochDay * MS_PER_DAY);
+  midnightOffsetCache.set(key, offsetMinutes);
+  return offsetMinutes;
+}
+
+function getOffsetMinutes(timeZone: string, epochMs: number): number {
+  const epochDay = Math.floor(epochMs / MS_PER_DAY);
+  const offsetMinutes = getOffsetAtUtcMidnight(timeZone, epochDay);
+  const hasTransition = offsetMinutes !== getOffsetAtUtcMidnight(timeZone, epochDay + 1);
+  return hasTransition ? IANAZone.create(timeZone).offset(epochMs) : offsetMinutes;
+}
+
+/** A clock time that daylight saving skips moves forward by the length of the gap. */
+export function convertToEpochMs({ isoDate, timeZone }: LocalDate, minuteOfDay: number): number {
+  const clockTime = { hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 };
+  return DateTime.fromISO(isoDate, { zone: timeZone }).set(clockTime).toMillis();
+}
+
+/** Returns the local clock time in minutes from the midnight that starts `isoDate`. The next date starts at 1440. */
+export function convertToMinuteOfDay({ isoDate, timeZone }: LocalDate, epochMs: number): number {
+  return (epochMs - Date.parse(isoDate)) / MS_PER_MINUTE + getOffsetMinutes(timeZone, epochMs);
+}
