@@ -1,0 +1,23 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { sizes, spacing } from './theme';
+import { useAnnouncement } from './useAnnouncement';
+
+export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
+  return (
+    <View accessible accessibilityRole="alert" style={styles.row}>
+      <Icon glyph={CircleAlert} color="danger" size={sizes.smallIcon} />
+      <Text variant="footnote" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,68 @@
+import { useEffect, useLayoutEffect, useState, type PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createInsetRect, type Rect } from '../../domain/geo';
+import { FadeInView } from '../FadeInView';
+import { createStyles, radii, shadows, sizes, spacing } from '../theme';
+import type { Anchor } from '../Touchable';
+import { useKeyboardHeight } from '../useKeyboardHeight';
+import { calculatePopoverPosition } from './popoverPosition';
+
+const TALL_POPOVER_HEIGHT = 560;
+
+export type SheetFrameProps = PropsWithChildren<{
+  anchor: Anchor;
+  /** Gives the sheet a fixed height, for content whose length changes while the user types. */
+  isTall?: boolean;
+  /** Reports the frame in window coordinates. Must be referentially stable. */
+  onFrameChange?: (frame: Rect) => void;
+}>;
+
+export function PopoverFrame({ anchor, isTall, onFrameChange, children }: SheetFrameProps) {
+  const styles = useStyles();
+  const windowSize = useWindowDimensions();
+  const safeArea = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const [anchorFrame, setAnchorFrame] = useState<Rect | null>(null);
+  const [height, setHeight] = useState(0);
+
+  useLayoutEffect(() => {
+    anchor?.measureInWindow((x, y, width, anchorHeight) => setAnchorFrame({ x, y, width, height: anchorHeight }));
+  }, [anchor, windowSize.width]);
+
+  const bounds = createInsetRect(windowSize, {
+    top: safeArea.top + spacing.sm,
+    right: safeArea.right + spacing.md,
+    bottom: Math.max(safeArea.bottom, keyboardHeight) + spacing.sm,
+    left: safeArea.left + spacing.md,
+  });
+  const { x, y } = calculatePopoverPosition({ width: sizes.popoverWidth, height }, anchorFrame, bounds);
+
+  useEffect(() => {
+    if (height > 0) onFrameChange?.({ x, y, width: sizes.popoverWidth, height });
+  }, [height, onFrameChange, x, y]);
+
+  return (
+    <FadeInView
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.popover, isTall && styles.tall, { left: x, top: y, maxHeight: bounds.height }]}
+    >
+      {children}
+    </FadeInView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  popover: {
+    position: 'absolute',
+    width: sizes.popoverWidth,
+    paddingTop: spacing.md,
+    borderRadius: radii.popover,
+    borderCurve: 'continuous',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.panel,
+  },
+  tall: { height: TALL_POPOVER_HEIGHT },
+}));

@@ -1,0 +1,71 @@
+export type ColorScheme = 'light' | 'dark';
+
+const lightColors = {
+  background: '#F3EFE5',
+  surface: '#FAF7F0',
+  surfaceRaised: '#FFFFFF',
+  controlFill: '#EEE9DD',
+  selectedSegmentFill: '#FFFFFF',
+  toolbarFill: '#FBF8F1F0',
+  opaqueToolbarFill: '#FBF8F1',
+  separator: '#E2DCCD',
+  border: '#14283A1F',
+  scrim: '#0B151F59',
+  textPrimary: '#14283A',
+  textSecondary: '#566370',
+  /** For icons only: its contrast is too low for text. */
+  iconTertiary: '#7F8890',
+  primaryFill: '#14283A',
+  onPrimary: '#FBF8F1',
+  controlFillOnPrimary: '#364756',
+  accent: '#17557F',
+  warning: '#8A4B00',
+  warningFill: '#FCEFD2',
+  danger: '#B8271B',
+  success: '#1B6E4A',
+  daylightFill: '#F6DFA0',
+  daylightStroke: '#B98A1E',
+  nightFill: '#C9D0DA',
+  sliderThumb: '#FFFFFF',
+  routeCasing: '#FFFFFF',
+  landCrossingFill: '#FFD98A',
+  legLabelFill: '#FFFFFF',
+  legLabelSecondaryFill: '#EAF2F3',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+const darkColors: Colors = {
+  background: '#0B151F',
+  surface: '#111D29',
+  surfaceRaised: '#1A2938',
+  controlFill: '#243546',
+  selectedSegmentFill: '#3D5165',
+  toolbarFill: '#182634F0',
+  opaqueToolbarFill: '#182634',
+  separator: '#2A3B4C',
+  border: '#FFFFFF26',
+  scrim: '#00000080',
+  textPrimary: '#F2EEE3',
+  textSecondary: '#A2B0BC',
+  iconTertiary: '#748493',
+  primaryFill: '#F2EEE3',
+  onPrimary: '#0F1C29',
+  controlFillOnPrimary: '#D2D1C9',
+  accent: '#9CCBEE',
+  warning: '#FFC15E',
+  warningFill: '#372F21',
+  danger: '#FF8E82',
+  success: '#6FD3A0',
+  daylightFill: '#5D5A45',
+  daylightStroke: '#C9B06A',
+  nightFill: '#0B151F',
+  sliderThumb: '#FFFFFF',
+  routeCasing: '#07121C',
+  landCrossingFill: '#372F21',
+  legLabelFill: '#1D2D3D',
+  legLabelSecondaryFill: '#142433',
+};
+
+export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

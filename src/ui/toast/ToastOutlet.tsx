@@ -1,0 +1,43 @@
+import { useIsFocused } from 'expo-router';
+import { use } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../theme';
+import { MessagePill } from './MessagePill';
+import { useShowToast, VisibleToastContext } from './ToastProvider';
+
+/** Shows the current toast while its screen is focused. `style` overrides the position at the bottom of the screen. */
+export function ToastOutlet({ style }: { style?: StyleProp<ViewStyle> }) {
+  const toast = use(VisibleToastContext);
+  const showToast = useShowToast();
+  const isFocused = useIsFocused();
+  const safeArea = useSafeAreaInsets();
+  if (!toast || !isFocused) return null;
+
+  const { sequenceNumber, text, icon, action } = toast;
+  const handleAction = () => {
+    showToast(null);
+    action?.onPress();
+  };
+  return (
+    <View style={[styles.outlet, style ?? { bottom: safeArea.bottom + spacing.xl }]}>
+      <MessagePill
+        key={sequenceNumber}
+        text={text}
+        icon={icon}
+        action={action && { ...action, onPress: handleAction }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlet: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+});
