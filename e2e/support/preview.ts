@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+import { STORE_KEY } from '../../dev/browserStorage';
+import { createSeededStore, type StoreSeed } from '../../test/support/seedStore';
+
+/** Opens `path` with the seed in browser storage. A reload keeps what the app has saved since. */
+export async function openPreview(
+  page: Page,
+  { path = '/', ...seed }: StoreSeed & { path?: string } = {},
+): Promise<void> {
+  await page.addInitScript(({ key, json }) => localStorage.setItem(key, localStorage.getItem(key) ?? json), {
+    key: STORE_KEY,
+    json: createSeededStore(seed).tinybaseStore.getJson(),
+  });
+  await page.goto(path);
+  await page.getByTestId('app-root').waitFor({ timeout: 120_000 });
+}
+
+/** Reports a change of connectivity to the page. Bundled assets stay reachable, as they do on a phone. */
+export async function setConnectivity(page: Page, isOnline: boolean): Promise<void> {
+  await page.evaluate((value) => {
+    Object.defineProperty(navigator, 'onLine', { value, configurable: true });
+    window.dispatchEvent(new Event(value ? 'online' : 'offline'));
+  }, isOnline);
+}
