@@ -1,0 +1,101 @@
+import { cleanText } from '../voyage';
+import type { GpxDocument, GpxPoint, GpxRoute, InvalidPoint, ParseGpxResult } from './types';
+import { getAttribute, getText, listChildren, parseXml, type XmlElement } from './xml';
+
+const OPENING_ROOT_TAG = /<(?:[\w.-]+:)?gpx(?:[\s/>]|$)/;
+const CLOSING_ROOT_TAG = /<\/(?:[\w.-]+:)?gpx\s*>/;
+const EMPTY_ROOT_TAG = /<(?:[\w.-]+:)?gpx(?:\s[^<>]*)?\/>/;
+const NAME_ELEMENT = /<((?:[\w.-]+:)?name)\s*>[^]*?<\/\1\s*>/;
+const DECIMAL_NUMBER = /^[+-]?[\d.]+(?:e[+-]?\d+)?$/i;
+
+class InvalidPointError extends Error {
+  constructor(readonly point: InvalidPoint) {
+    super(`Point ${point.pointNumber} has lat "${point.latText}" and lon "${point.lonText}"`);
+  }
+}
+
+function normalizeName(nameElement: XmlElement | undefined): string | null {
+  return nameElement === undefined ? null : cleanText(getText(nameElement).replace(/\s+/g, ' ')).normalize() || null;
+}
+
+function readName(parent: XmlElement): string | null {
+  return normalizeName(listChildren(parent, 'name')[0]);
+}
+
+/** An element without its closing tag absorbs its later siblings, whose points would otherwise be lost silently. */
+function listClosedChildren(parent: XmlElement, tagName: string): XmlElement[] {
+  const children = listChildren(parent, tagName);
+  const lastChild = children.at(-1) ?? '';
+  if (listChildren(lastChild, tagName).length > 0) throw new SyntaxError(`A <${tagName}> element is not closed`);
+  return children;
+}
+
+function isValidAngle(text: string, maxDeg: number): boolean {
+  return DECIMAL_NUMBER.test(text) && Math.abs(Number(text)) <= maxDeg;
+}
+
+function readPoints(elements: XmlElement[], names: (string | null)[], routeName: string | null): GpxPoint[] {
+  return elements.map((element, index) => {
+    const latText = getAttribute(element, 'lat');
+    const lonText = getAttribute(element, 'lon');
+    if (!isValidAngle(latText, 90) || !isValidAngle(lonText, 180)) {
+      throw new InvalidPointError({ routeName, pointNumber: index + 1, latText, lonText });
+    }
+    return { lat: Number(latText), lon: Number(lonText), name: names[index] ?? null };
+  });
+}
+
+/** The content of a track point is still XML text, so the `<name>` elements are cut out and parsed in one pass. */
+function readTrackPointNames(trackPoints: XmlElement[]): (string | null)[] {
+  const fragments = trackPoints.map((trackPoint) => NAME_ELEMENT.exec(getText(trackPoint))?.[0] ?? '');
+  const nameElements = listChildren(parseXml(fragments.join('')), 'name').values();
+  return fragments.map((fragment) => (fragment === '' ? null : normalizeName(nameElements.next().value)));
+}
+
+function readRoute(route: XmlElement): GpxRoute {
+  const name = readName(route);
+  const elements = listClosedChildren(route, 'rtept');
+  return { kind: 'route', name, points: readPoints(elements, elements.map(readName), name) };
+}
+
+function readTrack(track: XmlElement): GpxRoute {
+  const name = readName(track);
+  const elements = listClosedChildren(track, 'trkseg').flatMap((segment) => listChildren(segment, 'trkpt'));
+  return { kind: 'track', name, points: readPoints(elements, readTrackPointNames(elements), name) };
+}
+
+function readWaypoints(root: XmlElement): GpxRoute {
+  const elements = listClosedChildren(root, 'wpt');
+  return { kind: 'waypoints', name: null, points: readPoints(elements, elements.map(readName), null) };
+}
+
+function readDocument(root: XmlElement): GpxDocument {
+  // GPX 1.1 has the file's name in <metadata>, and GPX 1.0 in the root.
+  const name = readName(listChildren(root, 'metadata')[0] ?? root);
+  const routes = [
+    ...listClosedChildren(root, 'rte').map(readRoute),
+    ...listClosedChildren(root, 'trk').map(readTrack),
+    readWaypoints(root),
+  ].filter(({ points }) => points.length > 0);
+  // Some apps name their one route in the metadata only.
+  const defaultRouteName = routes.length === 1 ? name : null;
+  return { name, routes: routes.map((route) => ({ ...route, name: route.name ?? defaultRouteName })) };
+}
+
+/** Reads GPX 1.0 and 1.1 as real tools write it, without schema validation. Never throws. */
+export function parseGpx(text: string): ParseGpxResult {
+  if (!OPENING_ROOT_TAG.test(text)) return { status: 'notGpx' };
+  // The XML parser accepts a truncated file and returns the points before the cut.
+  if (!CLOSING_ROOT_TAG.test(text) && !EMPTY_ROOT_TAG.test(text)) return { status: 'truncated' };
+  try {
+    const [root, ...extraRoots] = listChildren(parseXml(text), 'gpx');
+    if (root === undefined) return { status: 'notGpx' };
+    if (extraRoots.length > 0) return { status: 'malformed' };
+    const gpxDocument = readDocument(root);
+    return gpxDocument.routes.length === 0 ? { status: 'noPoints' } : { status: 'parsed', ...gpxDocument };
+  } catch (error) {
+    return error instanceof InvalidPointError
+      ? { status: 'invalidCoordinate', ...error.point }
+      : { status: 'malformed' };
+  }
+}

@@ -1,0 +1,44 @@
+import { XMLParser } from 'fast-xml-parser';
+
+/** fast-xml-parser gives a string for an element with text only, and otherwise an object of attributes and children. */
+export type XmlElement = string | { [key: string]: XmlElement | XmlElement[] | undefined };
+
+const ESCAPED_CHARACTERS: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '@',
+  removeNSPrefix: true,
+  // Keeps a name such as "001" a string.
+  parseTagValue: false,
+  // Decodes character references such as "&#382;".
+  htmlEntities: true,
+  // Leaves the content of a track point unparsed, which halves the time for a long track.
+  stopNodes: ['gpx.trk.trkseg.trkpt'],
+  jPath: false,
+});
+
+/** Returns the parent of the top-level elements. It throws on some syntax errors, but does not match closing tags. */
+export function parseXml(text: string): XmlElement {
+  return parser.parse(text);
+}
+
+export function listChildren(parent: XmlElement, tagName: string): XmlElement[] {
+  const children = typeof parent === 'string' ? [] : (parent[tagName] ?? []);
+  return Array.isArray(children) ? children : [children];
+}
+
+export function getText(element: XmlElement): string {
+  const text = typeof element === 'string' ? element : element['#text'];
+  return typeof text === 'string' ? text : '';
+}
+
+export function getAttribute(element: XmlElement, attributeName: string): string {
+  const value = typeof element === 'string' ? '' : element[`@${attributeName}`];
+  return typeof value === 'string' ? value : '';
+}
+
+/** Escapes `text` for the content or a double-quoted attribute of an XML or HTML element. */
+export function escapeMarkup(text: string): string {
+  return text.replace(/[&<>"]/g, (character) => ESCAPED_CHARACTERS[character] ?? character);
+}

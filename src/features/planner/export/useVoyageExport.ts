@@ -1,0 +1,59 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { useRef, useState } from 'react';
+import { createFileName, formatCount } from '../../../domain/format';
+import { serializeGpx } from '../../../domain/gpx';
+import { buildRoute, countWaypoints, type Voyage } from '../../../domain/voyage';
+import type { Confirmation } from '../../../services/Services';
+import { useServices } from '../../../services/ServicesContext';
+import { useAppStore } from '../../../store/hooks';
+import { getActiveVoyage } from '../../../store/voyageList';
+import { useShowToast } from '../../../ui/toast/ToastProvider';
+import type { Anchor } from '../../../ui/Touchable';
+import { useStableCallback } from '../../../ui/useStableCallback';
+
+type VoyageExport = {
+  exportGpx: (anchor: Anchor) => void;
+  /** What a running export is doing, for the screen to show. */
+  busyMessage: string | null;
+};
+
+function buildDetourConfirmation(detourCount: number): Confirmation {
+  return {
+    title: 'Detours are left out',
+    message: `The GPX holds your waypoints only. On a plotter, ${formatCount(detourCount, 'leg')} routed around land here will run straight across it.`,
+    confirmLabel: 'Export anyway',
+  };
+}
+
+/** Shares the active voyage. The functions never change identity, and do nothing while an export is running. */
+export function useVoyageExport(): VoyageExport {
+  const store = useAppStore();
+  const { dialogs, sharing } = useServices();
+  const showToast = useShowToast();
+  const [busyMessage, setBusyMessage] = useState<string | null>(null);
+  const isRunningRef = useRef(false);
+
+  async function runExport(shareVoyage: (voyage: Voyage) => Promise<void>, failureText: string) {
+    const voyage = getActiveVoyage(store);
+    if (isRunningRef.current) return;
+    if (countWaypoints(voyage) < 2) return showToast({ icon: FileX, text: 'Add at least two waypoints first' });
+    isRunningRef.current = true;
+    await shareVoyage(voyage).catch(() => {
+      const action = { label: 'Retry', onPress: () => runExport(shareVoyage, failureText) };
+      showToast({ icon: FileX, text: failureText, action });
+    });
+    isRunningRef.current = false;
+    setBusyMessage(null);
+  }
+
+  async function shareGpx(voyage: Voyage, anchor: Anchor) {
+    const detourCount = buildRoute(voyage.days).legs.filter((leg) => leg.isDetour).length;
+    if (detourCount > 0 && !(await dialogs.confirmAction(buildDetourConfirmation(detourCount)))) return;
+    await sharing.shareFile({ fileName: createFileName(voyage.name, 'gpx'), contents: serializeGpx(voyage) }, anchor);
+  }
+
+  const exportGpx = useStableCallback((anchor: Anchor) => {
+    runExport((voyage) => shareGpx(voyage, anchor), "Couldn't export the GPX file");
+  });
+  return { exportGpx, busyMessage };
+}
