@@ -1,0 +1,56 @@
+import { Skia, TileMode, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+import { getWorldSize, type Viewport } from '../../domain/geo';
+import type { ChartTheme } from '../chartThemes';
+import { blendColors, withPaint, type PaintOptions } from '../paint';
+import { createPath, tracePolyline } from '../pathCommands';
+import { listCoasts, projectLand, type LandDetail, type VisibleLand } from './visibleLand';
+
+/** `offset` is the distance from the coast in points. Wide strokes cost the most, so outer lines get less detail. */
+type WaterLine = LandDetail & { offset: number; opacity: number };
+
+const WATER_LINES: WaterLine[] = [
+  { offset: 13.5, opacity: 0.16, tolerance: 1.2, minRingSize: 12 },
+  { offset: 9.8, opacity: 0.3, tolerance: 1, minRingSize: 8 },
+  { offset: 6.7, opacity: 0.48, tolerance: 0.7, minRingSize: 6 },
+  { offset: 4.1, opacity: 0.72, tolerance: 0.5, minRingSize: 4 },
+  { offset: 2, opacity: 1, tolerance: 0.35, minRingSize: 2.5 },
+];
+const COMPACT_WATER_LINES: WaterLine[] = [
+  { offset: 7, opacity: 0.25, tolerance: 0.8, minRingSize: 6 },
+  { offset: 4.2, opacity: 0.5, tolerance: 0.5, minRingSize: 4 },
+  { offset: 2, opacity: 0.85, tolerance: 0.35, minRingSize: 2.5 },
+];
+const MAX_COMPACT_POINTS_PER_DEGREE = 900;
+const WATER_LINE_WIDTH = 0.55;
+
+type SeaPaintOptions = PaintOptions & { theme: ChartTheme; viewport: Viewport; lineOpacity: number };
+
+/** Calls `draw` with an opaque paint: the sea with `theme.waterLine` blended in at `lineOpacity`. */
+function withSeaPaint({ theme, viewport, lineOpacity, ...options }: SeaPaintOptions, draw: (paint: SkPaint) => void) {
+  const blendLine = (sea: string) => blendColors(sea, theme.waterLine, lineOpacity * theme.waterLineOpacity);
+  if (!theme.seaBottom) return withPaint({ ...options, color: blendLine(theme.sea) }, draw);
+  const colors = [theme.sea, theme.seaBottom].map((sea) => Skia.Color(blendLine(sea)));
+  const bottom = { x: 0, y: viewport.height };
+  const shader = Skia.Shader.MakeLinearGradient({ x: 0, y: 0 }, bottom, colors, null, TileMode.Clamp);
+  withPaint({ ...options, shader }, draw);
+  shader.dispose();
+}
+
+export function drawSea(canvas: SkCanvas, viewport: Viewport, theme: ChartTheme): void {
+  const rect = { x: 0, y: 0, width: viewport.width, height: viewport.height };
+  withSeaPaint({ theme, viewport, lineOpacity: 0, isAntialiased: false }, (paint) => canvas.drawRect(rect, paint));
+}
+
+/** Draws each line as a wide stroke along the coast, covered by a slightly narrower stroke of sea. */
+export function drawWaterLines(canvas: SkCanvas, land: VisibleLand, theme: ChartTheme, isThumbnail: boolean): void {
+  const { viewport } = land;
+  const isCompact = isThumbnail || getWorldSize(viewport.zoom) / 360 < MAX_COMPACT_POINTS_PER_DEGREE;
+  for (const line of isCompact ? COMPACT_WATER_LINES : WATER_LINES) {
+    const path = createPath(projectLand(land, line).flatMap(listCoasts).flatMap(tracePolyline));
+    const strokeCoast = (lineOpacity: number, strokeWidth: number) =>
+      withSeaPaint({ theme, viewport, lineOpacity, strokeWidth }, (paint) => canvas.drawPath(path, paint));
+    strokeCoast(line.opacity, 2 * line.offset + WATER_LINE_WIDTH);
+    strokeCoast(0, 2 * line.offset - WATER_LINE_WIDTH);
+    path.dispose();
+  }
+}

@@ -1,0 +1,47 @@
+import { getCoastlineBbox, loadRegionCoastline, loadWorldCoastline, REGIONS, type CoastlineSheet } from '../../catalog';
+import type { BoundingBox } from '../../domain/geo';
+import { areBoxesOverlapping, clipRing, subtractBoxes } from './boxClipping';
+import { createWorldRing, type WorldRing } from './worldRing';
+
+/** Below this zoom the world coastline looks the same as a region's, and a view of a continent decodes no region. */
+const MIN_REGION_ZOOM = 6;
+const MIN_COARSE_ZOOM = 4.5;
+const MIN_FINE_ZOOM = 7.5;
+
+export const REGION_BOXES: readonly BoundingBox[] = REGIONS.map(getCoastlineBbox);
+
+/** The inner key is the `regionCount` of `getSheetRings`. */
+const ringCache = new WeakMap<CoastlineSheet, Map<number, WorldRing[]>>();
+
+function cutSheet(sheet: CoastlineSheet, holes: readonly BoundingBox[]): WorldRing[] {
+  return subtractBoxes(sheet.bbox, holes).flatMap((box) => {
+    const rings = box === sheet.bbox ? sheet.rings : sheet.rings.map((ring) => clipRing(ring, box));
+    return rings.filter((ring) => ring.length >= 3).map((ring) => createWorldRing(ring, box));
+  });
+}
+
+/** Returns the land of `sheet` that lies outside the first `regionCount` regions. */
+function getSheetRings(sheet: CoastlineSheet, regionCount: number): WorldRing[] {
+  const ringsByRegionCount = ringCache.get(sheet) ?? new Map<number, WorldRing[]>();
+  const rings = ringsByRegionCount.get(regionCount) ?? cutSheet(sheet, REGION_BOXES.slice(0, regionCount));
+  ringCache.set(sheet, ringsByRegionCount.set(regionCount, rings));
+  return rings;
+}
+
+function selectWorldDetail(zoom: number) {
+  if (zoom < MIN_COARSE_ZOOM) return 'overview';
+  return zoom < MIN_FINE_ZOOM ? 'coarse' : 'fine';
+}
+
+/**
+ * Returns the land of every sheet that touches `bbox`. No two sheets cover the same position: an earlier region
+ * replaces a later one, and every region replaces the world coastline.
+ */
+export function loadWorldRings(bbox: BoundingBox, zoom: number, hasWorldCoastline: boolean): WorldRing[] {
+  const regions = zoom >= MIN_REGION_ZOOM || !hasWorldCoastline ? REGIONS : [];
+  const regionRings = regions.flatMap((region, index) =>
+    areBoxesOverlapping(bbox, getCoastlineBbox(region)) ? getSheetRings(loadRegionCoastline(region.id), index) : [],
+  );
+  const worldSheets = hasWorldCoastline ? loadWorldCoastline(bbox, selectWorldDetail(zoom)) : [];
+  return regionRings.concat(...worldSheets.map((sheet) => getSheetRings(sheet, regions.length)));
+}

@@ -1,0 +1,37 @@
+import { PathVerb, Skia, type PathCommand, type SkPath } from '@shopify/react-native-skia';
+import { calculatePointDistance, interpolatePoint, type Point } from '../domain/geo';
+
+/** Builds a path in one native call, however many vertices it has. The caller disposes the path. */
+export function createPath(commands: PathCommand[]): SkPath {
+  const path = Skia.Path.MakeFromCmds(commands);
+  if (!path) throw new Error(`Skia rejected a path of ${commands.length} commands`);
+  return path;
+}
+
+export function tracePolyline(points: readonly Point[]): PathCommand[] {
+  return points.map(({ x, y }, index) => [index === 0 ? PathVerb.Move : PathVerb.Line, x, y]);
+}
+
+function findCurveEnd(corner: Point, neighbor: Point, radius: number): Point {
+  return interpolatePoint(corner, neighbor, Math.min(0.5, radius / calculatePointDistance(corner, neighbor)));
+}
+
+/** Replaces each inner corner, unless it `isSharp`, with a quadratic that reaches at most `radius` along its edges. */
+export function traceRoundedPolyline(
+  points: readonly (Point & { isSharp?: boolean })[],
+  radius: number,
+): PathCommand[] {
+  const commands: PathCommand[] = [];
+  points.forEach((point, index) => {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    if (!previous || !next || point.isSharp) {
+      commands.push([previous ? PathVerb.Line : PathVerb.Move, point.x, point.y]);
+      return;
+    }
+    const start = findCurveEnd(point, previous, radius);
+    const end = findCurveEnd(point, next, radius);
+    commands.push([PathVerb.Line, start.x, start.y], [PathVerb.Quad, point.x, point.y, end.x, end.y]);
+  });
+  return commands;
+}
