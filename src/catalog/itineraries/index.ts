@@ -1,0 +1,2 @@
+export { createVoyageDays } from './createVoyageDays';
+export { loadItineraries, type Itinerary, type ItineraryDay, type ItineraryStop } from './loadItineraries';
