@@ -5,7 +5,8 @@ import { getAttribute, getText, listChildren, parseXml, type XmlElement } from '
 const OPENING_ROOT_TAG = /<(?:[\w.-]+:)?gpx(?:[\s/>]|$)/;
 const CLOSING_ROOT_TAG = /<\/(?:[\w.-]+:)?gpx\s*>/;
 const EMPTY_ROOT_TAG = /<(?:[\w.-]+:)?gpx(?:\s[^<>]*)?\/>/;
-const NAME_ELEMENT = /<((?:[\w.-]+:)?name)\s*>[^]*?<\/\1\s*>/;
+/** These are half of a logged track, and the app does not use them. */
+const UNUSED_ELEMENTS = /<(ele|time)>[^<]*<\/\1>\s*/g;
 const DECIMAL_NUMBER = /^[+-]?[\d.]+(?:e[+-]?\d+)?$/i;
 
 class InvalidPointError extends Error {
@@ -14,12 +15,9 @@ class InvalidPointError extends Error {
   }
 }
 
-function normalizeName(nameElement: XmlElement | undefined): string | null {
-  return nameElement === undefined ? null : cleanText(getText(nameElement).replace(/\s+/g, ' ')).normalize() || null;
-}
-
 function readName(parent: XmlElement): string | null {
-  return normalizeName(listChildren(parent, 'name')[0]);
+  const text = getText(listChildren(parent, 'name')[0] ?? '');
+  return text === '' ? null : cleanText(text.replace(/\s+/g, ' ')).normalize() || null;
 }
 
 /** An element without its closing tag absorbs its later siblings, whose points would otherwise be lost silently. */
@@ -34,39 +32,32 @@ function isValidAngle(text: string, maxDeg: number): boolean {
   return DECIMAL_NUMBER.test(text) && Math.abs(Number(text)) <= maxDeg;
 }
 
-function readPoints(elements: XmlElement[], names: (string | null)[], routeName: string | null): GpxPoint[] {
+function readPoints(elements: XmlElement[], routeName: string | null): GpxPoint[] {
   return elements.map((element, index) => {
     const latText = getAttribute(element, 'lat');
     const lonText = getAttribute(element, 'lon');
     if (!isValidAngle(latText, 90) || !isValidAngle(lonText, 180)) {
       throw new InvalidPointError({ routeName, pointNumber: index + 1, latText, lonText });
     }
-    return { lat: Number(latText), lon: Number(lonText), name: names[index] ?? null };
+    return { lat: Number(latText), lon: Number(lonText), name: readName(element) };
   });
-}
-
-/** The content of a track point is still XML text, so the `<name>` elements are cut out and parsed in one pass. */
-function readTrackPointNames(trackPoints: XmlElement[]): (string | null)[] {
-  const fragments = trackPoints.map((trackPoint) => NAME_ELEMENT.exec(getText(trackPoint))?.[0] ?? '');
-  const nameElements = listChildren(parseXml(fragments.join('')), 'name').values();
-  return fragments.map((fragment) => (fragment === '' ? null : normalizeName(nameElements.next().value)));
 }
 
 function readRoute(route: XmlElement): GpxRoute {
   const name = readName(route);
   const elements = listClosedChildren(route, 'rtept');
-  return { kind: 'route', name, points: readPoints(elements, elements.map(readName), name) };
+  return { kind: 'route', name, points: readPoints(elements, name) };
 }
 
 function readTrack(track: XmlElement): GpxRoute {
   const name = readName(track);
-  const elements = listClosedChildren(track, 'trkseg').flatMap((segment) => listChildren(segment, 'trkpt'));
-  return { kind: 'track', name, points: readPoints(elements, readTrackPointNames(elements), name) };
+  const elements = listClosedChildren(track, 'trkseg').flatMap((segment) => listClosedChildren(segment, 'trkpt'));
+  return { kind: 'track', name, points: readPoints(elements, name) };
 }
 
 function readWaypoints(root: XmlElement): GpxRoute {
   const elements = listClosedChildren(root, 'wpt');
-  return { kind: 'waypoints', name: null, points: readPoints(elements, elements.map(readName), null) };
+  return { kind: 'waypoints', name: null, points: readPoints(elements, null) };
 }
 
 function readDocument(root: XmlElement): GpxDocument {
@@ -88,7 +79,7 @@ export function parseGpx(text: string): ParseGpxResult {
   // The XML parser accepts a truncated file and returns the points before the cut.
   if (!CLOSING_ROOT_TAG.test(text) && !EMPTY_ROOT_TAG.test(text)) return { status: 'truncated' };
   try {
-    const [root, ...extraRoots] = listChildren(parseXml(text), 'gpx');
+    const [root, ...extraRoots] = listChildren(parseXml(text.replace(UNUSED_ELEMENTS, '')), 'gpx');
     if (root === undefined) return { status: 'notGpx' };
     if (extraRoots.length > 0) return { status: 'malformed' };
     const gpxDocument = readDocument(root);

@@ -1,18 +1,11 @@
 import { listAdjacentPairs, sumBy } from '../collections';
-import {
-  calculatePointDistance,
-  findNearestSegmentPoint,
-  normalizeLongitude,
-  RADIANS_PER_DEGREE,
-  type Coordinate,
-  type Point,
-} from '../geo';
+import { normalizeLongitude, RADIANS_PER_DEGREE, type Coordinate, type Point } from '../geo';
 
 /** A vertex is dropped only after every vertex with a lower `priority`. */
 type PrioritizedCoordinate = Coordinate & { priority: number };
 type Vertex = Point & { index: number; priority: number };
 /** The vertex between two kept neighbours that lies farthest from the segment that joins them. */
-type Split = { start: Vertex; end: Vertex; vertex: Vertex; deviation: number };
+type Split = { start: Vertex; end: Vertex; vertex: Vertex; squaredDeviation: number };
 
 /** An equirectangular projection whose x stays continuous across the antimeridian. */
 function projectPath(path: readonly PrioritizedCoordinate[]): Vertex[] {
@@ -24,11 +17,20 @@ function projectPath(path: readonly PrioritizedCoordinate[]): Vertex[] {
   });
 }
 
+/** The distance is calculated inline because this loop runs about a million times for a 10 MB track. */
 function findSplit(vertices: Vertex[], start: Vertex, end: Vertex): Split | null {
+  const segmentX = end.x - start.x;
+  const segmentY = end.y - start.y;
+  const squaredLength = segmentX * segmentX + segmentY * segmentY;
   let bestSplit: Split | null = null;
   for (const vertex of vertices.slice(start.index + 1, end.index)) {
-    const deviation = calculatePointDistance(vertex, findNearestSegmentPoint(vertex, start, end));
-    const split = { start, end, vertex, deviation };
+    const x = vertex.x - start.x;
+    const y = vertex.y - start.y;
+    const projection = x * segmentX + y * segmentY;
+    const fraction = projection <= 0 ? 0 : projection >= squaredLength ? 1 : projection / squaredLength;
+    const offsetX = x - fraction * segmentX;
+    const offsetY = y - fraction * segmentY;
+    const split = { start, end, vertex, squaredDeviation: offsetX * offsetX + offsetY * offsetY };
     if (!bestSplit || compareSplits(split, bestSplit) > 0) bestSplit = split;
   }
   return bestSplit;
@@ -36,7 +38,7 @@ function findSplit(vertices: Vertex[], start: Vertex, end: Vertex): Split | null
 
 /** Positive when `first` matters more than `second`. */
 function compareSplits(first: Split, second: Split): number {
-  return first.vertex.priority - second.vertex.priority || first.deviation - second.deviation;
+  return first.vertex.priority - second.vertex.priority || first.squaredDeviation - second.squaredDeviation;
 }
 
 /**

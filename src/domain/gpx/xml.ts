@@ -13,8 +13,8 @@ const parser = new XMLParser({
   parseTagValue: false,
   // Decodes character references such as "&#382;".
   htmlEntities: true,
-  // Leaves the content of a track point unparsed, which halves the time for a long track.
-  stopNodes: ['gpx.trk.trkseg.trkpt'],
+  // Leaves the depth and wind readings that plotters log with each track point unparsed.
+  stopNodes: ['gpx.trk.trkseg.trkpt.extensions'],
   jPath: false,
 });
 

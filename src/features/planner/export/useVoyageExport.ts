@@ -3,16 +3,21 @@ import { useRef, useState } from 'react';
 import { createFileName, formatCount } from '../../../domain/format';
 import { serializeGpx } from '../../../domain/gpx';
 import { buildRoute, countWaypoints, type Voyage } from '../../../domain/voyage';
+import { useTypefaces } from '../../../render/typefaces';
 import type { Confirmation } from '../../../services/Services';
 import { useServices } from '../../../services/ServicesContext';
+import { getSettings } from '../../../store/appStore';
 import { useAppStore } from '../../../store/hooks';
 import { getActiveVoyage } from '../../../store/voyageList';
 import { useShowToast } from '../../../ui/toast/ToastProvider';
 import type { Anchor } from '../../../ui/Touchable';
 import { useStableCallback } from '../../../ui/useStableCallback';
+import { buildPassagePlanHtml } from './passagePlan/buildPassagePlanHtml';
+import { loadPassagePlanAssets } from './passagePlan/loadPassagePlanAssets';
 
 type VoyageExport = {
   exportGpx: (anchor: Anchor) => void;
+  exportPassagePlan: (anchor: Anchor) => void;
   /** What a running export is doing, for the screen to show. */
   busyMessage: string | null;
 };
@@ -28,7 +33,8 @@ function buildDetourConfirmation(detourCount: number): Confirmation {
 /** Shares the active voyage. The functions never change identity, and do nothing while an export is running. */
 export function useVoyageExport(): VoyageExport {
   const store = useAppStore();
-  const { dialogs, sharing } = useServices();
+  const { dialogs, sharing, readAssetBytes } = useServices();
+  const typefaces = useTypefaces();
   const showToast = useShowToast();
   const [busyMessage, setBusyMessage] = useState<string | null>(null);
   const isRunningRef = useRef(false);
@@ -52,8 +58,19 @@ export function useVoyageExport(): VoyageExport {
     await sharing.shareFile({ fileName: createFileName(voyage.name, 'gpx'), contents: serializeGpx(voyage) }, anchor);
   }
 
+  async function sharePassagePlan(voyage: Voyage, anchor: Anchor) {
+    setBusyMessage('Drawing the passage plan…');
+    const assets = await loadPassagePlanAssets(readAssetBytes, typefaces);
+    const html = await buildPassagePlanHtml(voyage, getSettings(store).unit, assets);
+    setBusyMessage('Sharing the passage plan…');
+    await sharing.sharePdf({ fileName: createFileName(voyage.name, 'pdf'), html }, anchor);
+  }
+
   const exportGpx = useStableCallback((anchor: Anchor) => {
     runExport((voyage) => shareGpx(voyage, anchor), "Couldn't export the GPX file");
   });
-  return { exportGpx, busyMessage };
+  const exportPassagePlan = useStableCallback((anchor: Anchor) => {
+    runExport((voyage) => sharePassagePlan(voyage, anchor), "Couldn't create the passage plan");
+  });
+  return { exportGpx, exportPassagePlan, busyMessage };
 }

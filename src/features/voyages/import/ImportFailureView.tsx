@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import lighthouseIllustration from '../../../../assets/illustrations/lighthouse.png';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
+import { useFilePicker } from '../useFilePicker';
+import { describeFailure } from './importMessages';
+import type { ImportFailure } from './useGpxFile';
+
+export function ImportFailureView({ failure }: { failure: ImportFailure }) {
+  const { title, detail } = describeFailure(failure);
+  const pickFile = useFilePicker((uri) => router.setParams({ uri }));
+  useAnnouncement(title);
+  return (
+    <EmptyState illustration={lighthouseIllustration} title={title} message={`${detail} Nothing has been imported.`}>
+      <Button label="Choose another file" icon={FileDown} variant="primary" size="large" onPress={pickFile} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,17 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { useServices } from '../../services/ServicesContext';
+import { useShowToast } from '../../ui/toast/ToastProvider';
+
+/** Returns a function that opens the file picker and calls `onPick` unless the user cancels. */
+export function useFilePicker(onPick: (uri: string) => void): () => Promise<void> {
+  const { fileImport } = useServices();
+  const showToast = useShowToast();
+  return async function pickFile() {
+    try {
+      const uri = await fileImport.pickFile();
+      if (uri !== null) onPick(uri);
+    } catch {
+      showToast({ icon: FileX, text: "Couldn't open that file" });
+    }
+  };
+}
