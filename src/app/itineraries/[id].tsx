@@ -1,0 +1,2 @@
+export { ItineraryDetailScreen as default } from '../../features/itineraries/ItineraryDetailScreen';
+export { RenderErrorScreen as ErrorBoundary } from '../../features/startup/RenderErrorScreen';
