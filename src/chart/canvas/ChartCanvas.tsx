@@ -1,0 +1,63 @@
+import { Canvas, Picture, type SkPicture } from '@shopify/react-native-skia';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { ChartCamera } from '../camera/useChartCamera';
+import type { PinPosition } from '../gestures/pinTargets';
+import type { ChartSource } from '../tiles/renderChartTile';
+import { useChartTiles } from '../tiles/useChartTiles';
+import { recordPicture, type ChartPicture } from './chartPicture';
+import { drawFrame } from './drawFrame';
+import type { RouteLine } from './drawRoute';
+import { usePlainLand } from './usePlainLand';
+
+/** `Canvas` reads the picture on the JavaScript thread when it mounts, so a replaced picture must outlive that read. */
+const PICTURE_DISPOSAL_DELAY_MS = 100;
+
+type ChartCanvasProps = {
+  camera: ChartCamera;
+  source: ChartSource;
+  lettering: SharedValue<ChartPicture | null>;
+  routeLines: SharedValue<RouteLine[]>;
+  draggedPin: SharedValue<PinPosition | null>;
+};
+
+/** Draws everything below the pins and labels. Its content arrives in shared values, so an edit does not render it. */
+export const ChartCanvas = memo(function ChartCanvas({
+  camera,
+  source,
+  lettering,
+  routeLines,
+  draggedPin,
+}: ChartCanvasProps) {
+  const { viewport } = camera;
+  const { pixelRatio } = source;
+  const seaColor = source.theme.sea;
+  const plainLand = usePlainLand(viewport, source);
+  const tiles = useChartTiles(camera, source);
+  const [emptyPicture] = useState(() => recordPicture(() => undefined));
+  const picture = useSharedValue<SkPicture>(emptyPicture);
+
+  useAnimatedReaction(
+    () => ({
+      viewport: viewport.get(),
+      plainLand: plainLand.get(),
+      tiles: tiles.get(),
+      lettering: lettering.get(),
+      routeLines: routeLines.get(),
+      draggedPin: draggedPin.get(),
+    }),
+    (content) => {
+      const previousPicture = picture.get();
+      picture.set(recordPicture((canvas) => drawFrame(canvas, { ...content, pixelRatio, seaColor })));
+      // A picture keeps its tile images in memory until it is disposed.
+      setTimeout(() => previousPicture.dispose(), PICTURE_DISPOSAL_DELAY_MS);
+    },
+  );
+
+  return (
+    <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
+      <Picture picture={picture} />
+    </Canvas>
+  );
+});
