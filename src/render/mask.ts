@@ -1,4 +1,4 @@
-import { listAdjacentPairs } from '../domain/collections';
+import { listAdjacentPairs, sumBy } from '../domain/collections';
 import {
   calculatePointDistance,
   clampNumber,
@@ -78,6 +78,13 @@ export function isRectClear(mask: Mask, rect: Rect): boolean {
 
 export function isRectCovered(mask: Mask, rect: Rect): boolean {
   return !containsValue(mask, rect, 0);
+}
+
+/** Returns the fraction of the cells under `rect` that are covered. */
+export function measureCoverage(mask: Mask, rect: Rect): number {
+  const { rows, startColumn, endColumn } = findCells(mask, rect);
+  const coveredCount = sumBy(rows, (row) => row.subarray(startColumn, endColumn).reduce((sum, cell) => sum + cell, 0));
+  return coveredCount / Math.max(rows.length * (endColumn - startColumn), 1);
 }
 
 /** Returns the largest clear square inside `bounds`; of several, the median one, which is central in its area. */

@@ -16,16 +16,17 @@ function findCurveEnd(corner: Point, neighbor: Point, radius: number): Point {
   return interpolatePoint(corner, neighbor, Math.min(0.5, radius / calculatePointDistance(corner, neighbor)));
 }
 
-/** Replaces each inner corner, unless it `isSharp`, with a quadratic that reaches at most `radius` along its edges. */
-export function traceRoundedPolyline(
-  points: readonly (Point & { isSharp?: boolean })[],
+/** Replaces each inner corner that `isRounded` with a quadratic that reaches at most `radius` along its edges. */
+export function traceRoundedPolyline<Vertex extends Point>(
+  points: readonly Vertex[],
   radius: number,
+  isRounded: (vertex: Vertex) => boolean = () => true,
 ): PathCommand[] {
   const commands: PathCommand[] = [];
   points.forEach((point, index) => {
     const previous = points[index - 1];
     const next = points[index + 1];
-    if (!previous || !next || point.isSharp) {
+    if (!previous || !next || !isRounded(point)) {
       commands.push([previous ? PathVerb.Line : PathVerb.Move, point.x, point.y]);
       return;
     }

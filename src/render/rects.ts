@@ -36,6 +36,10 @@ export function expandRect({ x, y, width, height }: Rect, margin: number): Rect 
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }
 
+export function createSquare({ x, y }: Point, halfSide: number): Rect {
+  return expandRect({ x, y, width: 0, height: 0 }, halfSide);
+}
+
 export function containsRect(outer: Rect, inner: Rect): boolean {
   return (
     inner.x >= outer.x &&

@@ -2,7 +2,7 @@ import { createUniformInsets, createViewport, fitCamera, type Coordinate, type S
 import type { VoyageRoute } from '../domain/voyage';
 import { COLORS, getDayColor, type ColorScheme } from '../ui/theme';
 import { drawBaseChart } from './baseChart/drawBaseChart';
-import { CHART_THEMES } from './chartThemes';
+import type { ChartTheme } from './chartThemes';
 import { renderPngDataUri } from './renderImage';
 import { drawPinDiscs, drawRouteLines } from './route/drawRoute';
 import { layoutPins } from './route/layoutPins';
@@ -10,7 +10,11 @@ import { listOvernightStops } from './route/listOvernightStops';
 import type { RouteOverlay } from './route/routeOverlay';
 
 /** The thumbnail frames `coordinates`, with `paddingRatio` of its shorter side free around them. */
-export type ThumbnailSubject = { coordinates: Coordinate[]; paddingRatio: number; overlay?: RouteOverlay };
+export type ThumbnailSubject = {
+  coordinates: Coordinate[];
+  paddingRatio: number;
+  overlay?: RouteOverlay;
+};
 
 const PIXEL_RATIO = 2;
 const MAX_ZOOM = 11;
@@ -34,12 +38,12 @@ export function buildThumbnailOverlay(route: VoyageRoute, scheme: ColorScheme, s
 export function renderThumbnail(
   { coordinates, paddingRatio, overlay }: ThumbnailSubject,
   size: Size,
-  scheme: ColorScheme,
+  theme: ChartTheme,
 ): string {
   const insets = createUniformInsets(paddingRatio * Math.min(size.width, size.height));
   const viewport = createViewport(fitCamera(coordinates, size, insets, MAX_ZOOM), size);
   return renderPngDataUri(size, PIXEL_RATIO, (canvas) => {
-    drawBaseChart(canvas, { viewport, theme: CHART_THEMES[scheme], pixelRatio: PIXEL_RATIO, isThumbnail: true });
+    drawBaseChart(canvas, { viewport, theme, pixelRatio: PIXEL_RATIO, isThumbnail: true });
     if (!overlay) return;
     drawRouteLines(canvas, overlay, viewport);
     drawPinDiscs(canvas, layoutPins(overlay, viewport), overlay);

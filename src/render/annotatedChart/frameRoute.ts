@@ -1,3 +1,4 @@
+import { findRegionAt } from '../../catalog';
 import {
   convertCoordinateToScreen,
   createViewport,
@@ -10,7 +11,7 @@ import {
 } from '../../domain/geo';
 import { createLandMask } from '../baseChart/createLandMask';
 import { coverPolyline, coverRect, createMask, findLargestClearSquare, type Mask } from '../mask';
-import { expandRect } from '../rects';
+import { createSquare, expandRect } from '../rects';
 import { convertPathToScreen, listOverlayCoordinates, type RouteOverlay } from '../route/routeOverlay';
 
 export type FramingOptions = {
@@ -29,15 +30,17 @@ type Candidate = { viewport: Viewport; square: Rect };
 
 export const ORNAMENT_CELL_SIZE = 6;
 const MIN_ILLUSTRATION_WIDTH = 120;
-const PREFERRED_ILLUSTRATION_WIDTH = 200;
+const PREFERRED_ILLUSTRATION_WIDTH = 180;
 const MAX_ILLUSTRATION_WIDTH = 240;
 const MAX_CARTOUCHE_WIDTH = 150;
 const CARTOUCHE_MARGIN = 8;
 /** Closer than this, a short route shows too little coast to be recognized. */
-const MAX_ZOOM = 12.4;
+const MAX_REGION_ZOOM = 12.2;
+/** Closer than this, the world coastline looks angular. */
+const MAX_WORLD_ZOOM = 10.8;
 const ZOOM_OUT_STEPS = [0, 0.2, 0.45, 0.75, 1.1];
 /** How far the route may move from the centre of its bounds to make room for the illustration. */
-const MAX_ROUTE_SHIFT = 110;
+const MAX_ROUTE_SHIFT = 80;
 const ROUTE_CLEARANCE = 6;
 const PIN_CLEARANCE = 12;
 
@@ -46,8 +49,12 @@ export function coverRoute(mask: Mask, overlay: RouteOverlay, viewport: Viewport
   for (const { path } of overlay.lines) coverPolyline(mask, convertPathToScreen(path, viewport), 2 * ROUTE_CLEARANCE);
   const pinCoordinates = overlay.pins.filter((pin) => pin.symbol !== undefined).map((pin) => pin.coordinate);
   for (const center of convertPathToScreen(pinCoordinates, viewport)) {
-    coverRect(mask, expandRect({ ...center, width: 0, height: 0 }, overlay.pinRadius + PIN_CLEARANCE));
+    coverRect(mask, createSquare(center, overlay.pinRadius + PIN_CLEARANCE));
   }
+}
+
+function selectMaxZoom({ pins }: RouteOverlay): number {
+  return pins.some((pin) => findRegionAt(pin.coordinate)) ? MAX_REGION_ZOOM : MAX_WORLD_ZOOM;
 }
 
 function fitViewport(
@@ -98,7 +105,7 @@ function limitSquare(square: Rect, maxWidth: number): Rect {
 }
 
 function findCandidate(options: FramingOptions, createBaseMask: (viewport: Viewport) => Mask): Candidate | null {
-  const fitZoom = fitViewport(options, MAX_ZOOM).zoom;
+  const fitZoom = fitViewport(options, selectMaxZoom(options.overlay)).zoom;
   for (const step of ZOOM_OUT_STEPS) {
     const candidate = findBestCandidate(options, fitZoom - step, createBaseMask);
     if (candidate.square.width >= MIN_ILLUSTRATION_WIDTH) return candidate;
@@ -111,7 +118,7 @@ function findCandidate(options: FramingOptions, createBaseMask: (viewport: Viewp
  * Where there is still no open water, as on a lake, it only keeps clear of the route.
  */
 export function frameRoute(options: FramingOptions): Framing {
-  const plainFraming = { viewport: fitViewport(options, MAX_ZOOM), illustration: null };
+  const plainFraming = { viewport: fitViewport(options, selectMaxZoom(options.overlay)), illustration: null };
   if (!options.hasIllustration) return plainFraming;
   const onWater = findCandidate(options, (viewport) => createLandMask({ viewport }, ORNAMENT_CELL_SIZE));
   if (onWater) {

@@ -3,7 +3,7 @@ import { createLandMask } from '../baseChart/createLandMask';
 import { layoutLettering, type PlaceLabel } from '../lettering/layoutLettering';
 import { coverPolyline, coverRect, createMask, findLargestClearSquare } from '../mask';
 import type { Rose } from '../ornament/drawRose';
-import { expandRect, getRectCenter } from '../rects';
+import { createSquare, expandRect, getRectCenter } from '../rects';
 import { getPinRect, layoutPins, type PositionedPin } from '../route/layoutPins';
 import { convertPathToScreen, type RouteOverlay } from '../route/routeOverlay';
 import type { Typefaces } from '../typefaces';
@@ -27,7 +27,7 @@ type LayoutOptions = FramingOptions & { typefaces: Typefaces; nameFontSize: numb
 const LABEL_CELL_SIZE = 2;
 const ROUTE_WIDTH = 3;
 const MIN_ROSE_RADIUS = 26;
-const MAX_ROSE_RADIUS = 46;
+const MAX_ROSE_RADIUS = 43;
 /** The half side of the square that holds the rose and its "N", in radii. */
 const ROSE_EXTENT_RATIO = 1.3;
 
@@ -41,7 +41,7 @@ function layoutRose(options: LayoutOptions, viewport: Viewport, obstacles: reado
 }
 
 function getRoseRect({ center, radius }: Rose): Rect {
-  return expandRect({ ...center, width: 0, height: 0 }, radius * ROSE_EXTENT_RATIO);
+  return createSquare(center, radius * ROSE_EXTENT_RATIO);
 }
 
 /** Positions the route, illustration, stop names, leg labels, rose and place names, in that order of priority. */

@@ -1,15 +1,8 @@
 import { listAdjacentPairs } from '../../domain/collections';
-import { calculatePointDistance, createCenteredRect, interpolatePoint, type Point, type Rect } from '../../domain/geo';
+import { calculatePointDistance, interpolatePoint, type Point, type Rect } from '../../domain/geo';
 import { listLineBreaks } from '../lettering/labelText';
-import { coverRect, isRectClear, isRectCovered, type Mask } from '../mask';
-import {
-  containsRect,
-  createAdjacentRect,
-  expandRect,
-  getRectCenter,
-  LABEL_DIRECTIONS,
-  measureRectDistance,
-} from '../rects';
+import { coverRect, isRectClear, measureCoverage, type Mask } from '../mask';
+import { containsRect, createAdjacentRect, expandRect, LABEL_DIRECTIONS, measureRectDistance } from '../rects';
 import type { PositionedPin } from '../route/layoutPins';
 import { LINE_HEIGHT_RATIO, measureText, type Font } from '../text';
 import type { Typefaces } from '../typefaces';
@@ -20,7 +13,7 @@ export type StopLabel = RouteLabel & { name: string; isOnLand: boolean };
 /** Each label that is positioned is added to `occupied`. */
 export type LabelArea = { bounds: Rect; land: Mask; occupied: Mask; typefaces: Typefaces };
 
-const NAME_GAPS = [4, 10, 17];
+const NAME_GAPS = [4, 9, 15, 21];
 const LABEL_SPACING = 3;
 const LEG_FONT: Font = { fontFamily: 'SerifSemiBold', fontSize: 11.5 };
 const LEG_LABEL_HEIGHT = 19;
@@ -58,7 +51,15 @@ function isNearestToPin({ rect }: RouteLabel, pin: PositionedPin, pins: readonly
   return pins.every((other) => other.symbol === undefined || measureRectDistance(rect, other.center) >= distance);
 }
 
-/** A name prefers clear water, then solid land, then a coast. A name with no free position is dropped. */
+/** Prefers the first candidate on clear water, and otherwise the one that covers the least coast. */
+function selectMostLegible(candidates: readonly RouteLabel[], land: Mask): RouteLabel | undefined {
+  const onWater = candidates.find(({ rect }) => isRectClear(land, rect));
+  if (onWater) return onWater;
+  const uniformities = candidates.map(({ rect }) => Math.abs(measureCoverage(land, rect) - 0.5));
+  return candidates[uniformities.indexOf(Math.max(...uniformities))];
+}
+
+/** A name with no free position is dropped, and none is printed twice. */
 export function layoutStopLabels(pins: readonly PositionedPin[], font: Font, area: LabelArea): StopLabel[] {
   const labels: StopLabel[] = [];
   for (const pin of pins) {
@@ -67,13 +68,9 @@ export function layoutStopLabels(pins: readonly PositionedPin[], font: Font, are
     const candidates = listNameCandidates(name, pin, font, area.typefaces).filter(
       (candidate) => isFree(candidate, area) && isNearestToPin(candidate, pin, pins),
     );
-    const label =
-      candidates.find(({ rect }) => isRectClear(area.land, rect)) ??
-      candidates.find(({ rect }) => isRectCovered(area.land, rect)) ??
-      candidates[0];
+    const label = selectMostLegible(candidates, area.land);
     if (!label) continue;
-    const middle = createCenteredRect(getRectCenter(label.rect), { width: label.rect.width / 3, height: 1 });
-    labels.push({ ...label, name, isOnLand: isRectCovered(area.land, middle) });
+    labels.push({ ...label, name, isOnLand: measureCoverage(area.land, label.rect) > 0.5 });
     coverRect(area.occupied, expandRect(label.rect, LABEL_SPACING));
   }
   return labels;
@@ -92,7 +89,7 @@ export function layoutLegLabel(text: string, path: readonly Point[], area: Label
     )
     .map((rect) => ({ lines: [text], font: LEG_FONT, rect }))
     .filter((candidate) => isFree(candidate, area));
-  const label = candidates.find(({ rect }) => isRectClear(area.land, rect)) ?? candidates[0];
+  const label = selectMostLegible(candidates, area.land);
   if (label) coverRect(area.occupied, expandRect(label.rect, LABEL_SPACING));
   return label ?? null;
 }

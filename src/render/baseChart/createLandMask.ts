@@ -1,12 +1,13 @@
 import { coverPolygons, coverRect, createMask, type Mask } from '../mask';
-import { findVisibleLand, projectLand, type LandOptions } from './visibleLand';
+import { createSquare } from '../rects';
+import { findVisibleLand, MIN_DRAWN_RING_SIZE, simplifyLand, type LandOptions } from './visibleLand';
 
-/** Covers the land that `drawBaseChart` draws for the same options. */
-export function createLandMask(options: LandOptions, cellSize: number): Mask {
+/** Covers the land that `drawBaseChart` draws for the same options, except islands under `minRingSize` points. */
+export function createLandMask(options: LandOptions, cellSize: number, minRingSize = MIN_DRAWN_RING_SIZE): Mask {
   const mask = createMask(options.viewport, cellSize);
-  const rings = projectLand(findVisibleLand(options), { tolerance: cellSize / 3, minRingSize: 2.5 });
+  const rings = simplifyLand(findVisibleLand(options), { tolerance: cellSize / 3, minRingSize });
   coverPolygons(mask, rings);
   // An islet can lie between the centres of the cells.
-  for (const [vertex] of rings) if (vertex) coverRect(mask, { x: vertex.x, y: vertex.y, width: 0, height: 0 });
+  for (const [vertex] of rings) if (vertex) coverRect(mask, createSquare(vertex, 0));
   return mask;
 }

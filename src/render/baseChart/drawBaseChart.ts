@@ -3,18 +3,12 @@ import type { Viewport } from '../../domain/geo';
 import type { ChartTheme } from '../chartThemes';
 import { projectBox } from '../rects';
 import { drawGraticule, drawSeaGrid } from './drawGraticule';
-import { drawLand } from './drawLand';
+import { drawLand, type LandStyle } from './drawLand';
 import { drawSea, drawWaterLines } from './drawSea';
-import { REGION_BOXES } from './loadWorldRings';
+import { REGION_BOXES } from './loadSheetRings';
 import { findVisibleLand, type LandOptions } from './visibleLand';
 
-export type BaseChartOptions = LandOptions & {
-  theme: ChartTheme;
-  /** The scale that the caller has applied to `canvas`, in pixels per point. */
-  pixelRatio: number;
-  /** Draws three water-lines, a finer coast and no stipple. */
-  isThumbnail?: boolean;
-};
+export type BaseChartOptions = LandOptions & LandStyle;
 
 function drawSeaGridOutsideRegions(canvas: SkCanvas, viewport: Viewport, theme: ChartTheme): void {
   canvas.save();
@@ -30,11 +24,11 @@ function drawSeaGridOutsideRegions(canvas: SkCanvas, viewport: Viewport, theme: 
  * seam. It needs a CPU canvas, and is too slow to run once per frame.
  */
 export function drawBaseChart(canvas: SkCanvas, options: BaseChartOptions): void {
-  const { viewport, theme, pixelRatio, isThumbnail = false, hasWorldCoastline = true } = options;
+  const { viewport, theme, hasWorldCoastline = true } = options;
   const land = findVisibleLand(options);
   drawSea(canvas, viewport, theme);
-  drawWaterLines(canvas, land, theme, isThumbnail);
-  drawLand(canvas, land, { theme, pixelRatio, isThumbnail });
+  drawWaterLines(canvas, land, options);
+  drawLand(canvas, land, options);
   if (!hasWorldCoastline) drawSeaGridOutsideRegions(canvas, viewport, theme);
   drawGraticule(canvas, viewport, theme);
 }

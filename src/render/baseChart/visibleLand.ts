@@ -1,86 +1,103 @@
 import { getWorldSize, unprojectPoint, type BoundingBox, type Point, type Viewport } from '../../domain/geo';
-import { loadWorldRings } from './loadWorldRings';
+import { measureCrowding, type GetCrowding } from './crowding';
+import { loadSheetRings } from './loadSheetRings';
 import type { WorldRing } from './worldRing';
 
 export type LandOptions = {
   viewport: Viewport;
-  /** `false` leaves the regions' land alone, with a sea grid elsewhere. Defaults to `true`. */
+  /** `false` draws only the regions' land, with a sea grid elsewhere. Defaults to `true`. */
   hasWorldCoastline?: boolean;
 };
 
-/** Both values are in screen points. */
+/** Both values are in screen points. `tolerance` is at most `MAX_TOLERANCE`. */
 export type LandDetail = { tolerance: number; minRingSize: number };
 
-export type ScreenVertex = Point & { clipSides: number; isSharp: boolean };
+export type ScreenVertex = Point & {
+  clipSides: number;
+  /** Cohen-Sutherland outcode: one bit for each side of the viewport that the vertex lies beyond. */
+  outcode: number;
+  crowding: number;
+  /** The largest `tolerance` that keeps the vertex. */
+  maxTolerance: number;
+};
 
-/** The rings that one copy of the world contributes to a viewport. `origin` is the viewport's corner in that copy. */
-type WorldCopy = { origin: Point; rings: WorldRing[] };
-export type VisibleLand = { viewport: Viewport; worldCopies: WorldCopy[] };
+/** A closed polygon in screen points. Skia stores float32, which is too coarse for world coordinates. */
+export type ScreenRing = { size: number; vertices: ScreenVertex[] };
 
 /** Exceeds the reach of the outermost water-line, so that a tile draws the lines of land in the adjacent tiles. */
-const CULL_MARGIN = 16;
+const CULL_MARGIN = 15;
+const MAX_TOLERANCE = 2;
+export const MIN_DRAWN_RING_SIZE = 2.5;
 
-export function findVisibleLand({ viewport, hasWorldCoastline = true }: LandOptions): VisibleLand {
-  const worldSize = getWorldSize(viewport.zoom);
-  const reachX = (viewport.width / 2 + CULL_MARGIN) / worldSize;
-  const reachY = (viewport.height / 2 + CULL_MARGIN) / worldSize;
-  const [minY, maxY] = [viewport.y - reachY, viewport.y + reachY];
-  const worldCopies: WorldCopy[] = [];
-  for (let copyIndex = Math.floor(viewport.x - reachX); copyIndex < viewport.x + reachX; copyIndex++) {
-    const centerX = viewport.x - copyIndex;
-    const [minX, maxX] = [Math.max(centerX - reachX, 0), Math.min(centerX + reachX, 1)];
-    const southWest = unprojectPoint({ x: minX, y: maxY });
-    const northEast = unprojectPoint({ x: maxX, y: minY });
-    const bbox: BoundingBox = [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
-    worldCopies.push({
-      origin: { x: centerX - viewport.width / 2 / worldSize, y: viewport.y - viewport.height / 2 / worldSize },
-      rings: loadWorldRings(bbox, viewport.zoom, hasWorldCoastline).filter(
-        (ring) => ring.maxX >= minX && ring.minX <= maxX && ring.maxY >= minY && ring.minY <= maxY,
-      ),
-    });
-  }
-  return { viewport, worldCopies };
+/** Of three consecutive vertices beyond one side, the middle one is redundant unless a tolerance keeps it alone. */
+function isLastVertexRedundant(vertices: readonly ScreenVertex[], next: ScreenVertex): boolean {
+  const previous = vertices[vertices.length - 2];
+  const last = vertices[vertices.length - 1];
+  if (!previous || !last || (previous.outcode & last.outcode & next.outcode) === 0) return false;
+  return last.maxTolerance <= previous.maxTolerance && last.maxTolerance <= next.maxTolerance;
 }
 
-/** Simplifies before it culls, so that adjacent tiles keep the same vertices. */
-function projectRing(ring: WorldRing, origin: Point, viewport: Viewport, tolerance: number): ScreenVertex[] {
+function projectRing(ring: WorldRing, viewport: Viewport, getCrowding: GetCrowding): ScreenRing {
   const worldSize = getWorldSize(viewport.zoom);
-  const worldTolerance = tolerance / worldSize;
   const [maxX, maxY] = [viewport.width + CULL_MARGIN, viewport.height + CULL_MARGIN];
-  const screenVertices: ScreenVertex[] = [];
-  let lastOutcode = 0;
-  let secondLastOutcode = 0;
+  const vertices: ScreenVertex[] = [];
   for (const vertex of ring.vertices) {
-    if (vertex.maxTolerance < worldTolerance) continue;
-    const x = (vertex.x - origin.x) * worldSize;
-    const y = (vertex.y - origin.y) * worldSize;
-    // Cohen-Sutherland outcodes: of three consecutive vertices beyond one side, the middle one is redundant.
+    const x = (vertex.x - viewport.x) * worldSize + viewport.width / 2;
+    const y = (vertex.y - viewport.y) * worldSize + viewport.height / 2;
     const outcode = (x < -CULL_MARGIN ? 1 : x > maxX ? 2 : 0) | (y < -CULL_MARGIN ? 4 : y > maxY ? 8 : 0);
-    if (outcode & lastOutcode & secondLastOutcode) screenVertices.pop();
-    else secondLastOutcode = lastOutcode;
-    lastOutcode = outcode;
-    screenVertices.push({ x, y, clipSides: vertex.clipSides, isSharp: vertex.clipSides !== 0 });
+    const crowding = getCrowding(vertex);
+    const maxTolerance = Math.min((vertex.maxTolerance * worldSize) / Math.sqrt(crowding), MAX_TOLERANCE);
+    const next = { x, y, clipSides: vertex.clipSides, outcode, crowding, maxTolerance };
+    while (isLastVertexRedundant(vertices, next)) vertices.pop();
+    vertices.push(next);
   }
-  return screenVertices;
+  // A clipped ring is part of a larger one, however small it is.
+  const extent = ring.isClipped ? Infinity : Math.max(ring.maxX - ring.minX, ring.maxY - ring.minY) * worldSize;
+  return { size: extent / Math.sqrt(vertices[0]?.crowding ?? 1), vertices };
 }
 
-/** Returns closed polygons in screen points. Skia stores float32, which is too coarse for world coordinates. */
-export function projectLand({ viewport, worldCopies }: VisibleLand, detail: LandDetail): ScreenVertex[][] {
-  const minWorldSize = detail.minRingSize / getWorldSize(viewport.zoom);
-  return worldCopies.flatMap(({ origin, rings }) =>
-    rings
-      .filter((ring) => Math.max(ring.maxX - ring.minX, ring.maxY - ring.minY) >= minWorldSize)
-      .map((ring) => projectRing(ring, origin, viewport, detail.tolerance)),
+/** Projects the copy of the world whose x runs from 0 to 1. */
+function projectWorld(viewport: Viewport, hasWorldCoastline: boolean): ScreenRing[] {
+  const reachX = (viewport.width / 2 + CULL_MARGIN) / getWorldSize(viewport.zoom);
+  const reachY = (viewport.height / 2 + CULL_MARGIN) / getWorldSize(viewport.zoom);
+  const [minX, maxX] = [Math.max(viewport.x - reachX, 0), Math.min(viewport.x + reachX, 1)];
+  const [minY, maxY] = [viewport.y - reachY, viewport.y + reachY];
+  const southWest = unprojectPoint({ x: minX, y: maxY });
+  const northEast = unprojectPoint({ x: maxX, y: minY });
+  const bbox: BoundingBox = [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
+  return loadSheetRings(bbox, viewport.zoom, hasWorldCoastline).flatMap((sheetRings) => {
+    const getCrowding = measureCrowding(sheetRings, viewport.zoom);
+    return sheetRings
+      .filter((ring) => ring.maxX >= minX && ring.minX <= maxX && ring.maxY >= minY && ring.minY <= maxY)
+      .map((ring) => projectRing(ring, viewport, getCrowding));
+  });
+}
+
+/** Returns the land in and just around `viewport`, which may span the antimeridian. */
+export function findVisibleLand({ viewport, hasWorldCoastline = true }: LandOptions): ScreenRing[] {
+  const reachX = (viewport.width / 2 + CULL_MARGIN) / getWorldSize(viewport.zoom);
+  const firstCopyIndex = Math.floor(viewport.x - reachX);
+  return Array.from({ length: Math.ceil(viewport.x + reachX) - firstCopyIndex }).flatMap((_, index) =>
+    projectWorld({ ...viewport, x: viewport.x - firstCopyIndex - index }, hasWorldCoastline),
   );
 }
 
-/** Splits `ring` at its clip edges, and returns the polylines that are real coast. */
-export function listCoasts(ring: readonly ScreenVertex[]): ScreenVertex[][] {
+export function simplifyLand(land: readonly ScreenRing[], { tolerance, minRingSize }: LandDetail): ScreenVertex[][] {
+  return land
+    .filter((ring) => ring.size >= minRingSize)
+    .map((ring) => ring.vertices.filter((vertex) => vertex.maxTolerance >= tolerance));
+}
+
+/** Returns the polylines that are real coast: `rings` without their clip edges, and without coast over `maxCrowding`. */
+export function listCoasts(rings: readonly ScreenVertex[][], maxCrowding = Infinity): ScreenVertex[][] {
   const coasts: ScreenVertex[][] = [];
-  ring.forEach((vertex, index) => {
-    const previous = ring[index - 1];
-    if (!previous || previous.clipSides & vertex.clipSides) coasts.push([vertex]);
-    else coasts.at(-1)?.push(vertex);
-  });
+  for (const ring of rings) {
+    ring.forEach((to, index) => {
+      const from = ring[index - 1];
+      const isCoast = from && !(from.clipSides & to.clipSides) && Math.min(from.crowding, to.crowding) <= maxCrowding;
+      if (isCoast) coasts.at(-1)?.push(to);
+      else coasts.push([to]);
+    });
+  }
   return coasts.filter((coast) => coast.length > 1);
 }

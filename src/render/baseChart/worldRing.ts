@@ -9,7 +9,14 @@ export type RingVertex = Point & {
 };
 
 /** A land polygon in world units. The last vertex repeats the first. */
-export type WorldRing = { minX: number; minY: number; maxX: number; maxY: number; vertices: RingVertex[] };
+export type WorldRing = {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+  isClipped: boolean;
+  vertices: RingVertex[];
+};
 
 function findClipSides({ lat, lon }: Coordinate, box: BoundingBox): number {
   return (lon === box[0] ? 1 : 0) | (lat === box[1] ? 2 : 0) | (lon === box[2] ? 4 : 0) | (lat === box[3] ? 8 : 0);
@@ -56,13 +63,21 @@ function closeRing(ring: readonly Coordinate[]): readonly Coordinate[] {
 
 /** `coordinates` must lie within `clipBox`. Vertices on `clipBox` survive every tolerance, so adjacent sheets meet. */
 export function createWorldRing(coordinates: readonly Coordinate[], clipBox: BoundingBox): WorldRing {
-  const ring: WorldRing = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity, vertices: [] };
+  const ring: WorldRing = {
+    minX: Infinity,
+    minY: Infinity,
+    maxX: -Infinity,
+    maxY: -Infinity,
+    isClipped: false,
+    vertices: [],
+  };
   const fixedIndexes: number[] = [];
   closeRing(coordinates).forEach((coordinate, index, { length }) => {
     const { x, y } = projectCoordinate(coordinate);
     const clipSides = findClipSides(coordinate, clipBox);
     if (clipSides !== 0 || index === 0 || index === length - 1) fixedIndexes.push(index);
     ring.vertices.push({ x, y, clipSides, maxTolerance: Infinity });
+    ring.isClipped ||= clipSides !== 0;
     ring.minX = Math.min(ring.minX, x);
     ring.minY = Math.min(ring.minY, y);
     ring.maxX = Math.max(ring.maxX, x);

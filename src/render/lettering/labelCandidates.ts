@@ -1,6 +1,6 @@
-import { createCenteredRect, type Point, type Rect } from '../../domain/geo';
+import { createCenteredRect, interpolatePoint, type Point, type Rect } from '../../domain/geo';
 import { isRectClear, isRectCovered, type Mask } from '../mask';
-import { createAdjacentRect, expandRect, LABEL_DIRECTIONS, movePoint } from '../rects';
+import { createAdjacentRect, createSquare, expandRect, LABEL_DIRECTIONS, movePoint } from '../rects';
 import type { Font } from '../text';
 import { estimateTextSize, listLineBreaks } from './labelText';
 
@@ -23,7 +23,7 @@ const ISLAND_FONTS: Font[] = [
 const EXPORT_ISLAND_FONTS: Font[] = [...ISLAND_FONTS, { fontFamily: 'SerifSemiBold', fontSize: 8, letterSpacing: 0.8 }];
 const BAY_FONT: Font = { fontFamily: 'SerifMediumItalic', fontSize: 11.5, letterSpacing: 0 };
 
-const ON_LAND_SHIFTS = [5, 11, 18, 28];
+const ON_LAND_SHIFTS = [4, 8, 12, 17, 23, 30];
 const SHORE_SEARCH_DISTANCES = [3, 6, 10, 14, 19, 25, 32];
 const SHORE_GAPS = [7, 13];
 const BAY_GAPS = [3, 9, 15];
@@ -34,13 +34,10 @@ function* listOnLandLabels(name: string, point: Point, land: Mask, fonts: Font[]
     LABEL_DIRECTIONS.map((direction) => movePoint(point, direction, shift)),
   );
   // A shift must not carry the name across water, onto another island.
-  const centers = [point, ...shiftedPoints].filter(({ x, y }) =>
-    isRectCovered(land, {
-      x: Math.min(x, point.x),
-      y: Math.min(y, point.y),
-      width: Math.abs(x - point.x),
-      height: Math.abs(y - point.y),
-    }),
+  const centers = [point, ...shiftedPoints].filter((center) =>
+    [0.25, 0.5, 0.75, 1].every((fraction) =>
+      isRectCovered(land, createSquare(interpolatePoint(point, center, fraction), 1)),
+    ),
   );
   if (centers.length === 0) return;
   for (const font of fonts) {
@@ -60,7 +57,7 @@ function* listOffshoreLabels(name: string, point: Point, land: Mask): Generator<
   for (const gap of SHORE_GAPS) {
     for (const direction of LABEL_DIRECTIONS) {
       const shoreDistance = SHORE_SEARCH_DISTANCES.find((distance) =>
-        isRectClear(land, { ...movePoint(point, direction, distance), width: 0, height: 0 }),
+        isRectClear(land, createSquare(movePoint(point, direction, distance), 0.5)),
       );
       if (shoreDistance === undefined) continue;
       const rect = createAdjacentRect(point, direction, shoreDistance + gap, size);

@@ -3,7 +3,6 @@ import {
   areRectsOverlapping,
   containsPoint,
   convertCoordinateToScreen,
-  createCenteredRect,
   type Point,
   type Rect,
   type Viewport,
@@ -11,7 +10,7 @@ import {
 import { createLandMask } from '../baseChart/createLandMask';
 import type { LandOptions } from '../baseChart/visibleLand';
 import { coverPolyline, coverRect, createMask, isRectClear, type Mask } from '../mask';
-import { containsRect, expandRect, projectBox } from '../rects';
+import { containsRect, createSquare, expandRect, projectBox } from '../rects';
 import { listBayLabels, listIslandLabels, type PlaceLabel } from './labelCandidates';
 
 export type { PlaceLabel };
@@ -36,10 +35,10 @@ const MIN_BAY_ZOOM = 10.5;
 /** In square points. It keeps the lettering sparse in an archipelago. */
 const AREA_PER_LABEL = 55_000;
 const LABEL_SPACING = 12;
-const OBSTACLE_SPACING = 1;
 const ROUTE_WIDTH = 6;
-/** An island with no land drawn within this area of its position is too small to name. */
-const ISLAND_PROBE_SIZE = { width: 4, height: 4 };
+/** A smaller island is not named. */
+const MIN_ISLAND_SIZE = 13;
+const ISLAND_PROBE_RADIUS = 1.5;
 
 /** Islands come first, largest first within each region, and then bays. */
 function listPlaces(viewport: Viewport, bounds: Rect): Place[] {
@@ -52,16 +51,9 @@ function listPlaces(viewport: Viewport, bounds: Rect): Place[] {
 
 function createObstacleMask({ viewport, obstacles, routePaths }: LetteringOptions): Mask {
   const mask = createMask(viewport, MASK_CELL_SIZE);
-  for (const rect of obstacles) coverRect(mask, expandRect(rect, OBSTACLE_SPACING));
+  for (const rect of obstacles) coverRect(mask, rect);
   for (const path of routePaths) coverPolyline(mask, path, ROUTE_WIDTH);
   return mask;
-}
-
-function listCandidates({ name, kind }: Place, point: Point, land: Mask, isExport: boolean): Iterable<PlaceLabel> {
-  if (kind !== 'island') return listBayLabels(name, point, land);
-  return isRectClear(land, createCenteredRect(point, ISLAND_PROBE_SIZE))
-    ? []
-    : listIslandLabels(name, point, land, isExport);
 }
 
 function findFreeLabel(candidates: Iterable<PlaceLabel>, bounds: Rect, occupied: Mask): PlaceLabel | null {
@@ -81,6 +73,7 @@ export function layoutLettering(options: LetteringOptions): PlaceLabel[] {
   const places = listPlaces(viewport, bounds);
   if (places.length === 0) return [];
   const land = createLandMask(options, MASK_CELL_SIZE);
+  const largeIslands = createLandMask(options, MASK_CELL_SIZE, MIN_ISLAND_SIZE);
   const occupied = createObstacleMask(options);
   const printedNames = new Set(options.printedNames);
   const labels: PlaceLabel[] = [];
@@ -88,7 +81,12 @@ export function layoutLettering(options: LetteringOptions): PlaceLabel[] {
     if (labels.length >= (bounds.width * bounds.height) / AREA_PER_LABEL) break;
     const point = convertCoordinateToScreen(place, viewport);
     if (printedNames.has(place.name) || !containsPoint(bounds, point)) continue;
-    const label = findFreeLabel(listCandidates(place, point, land, isExport), bounds, occupied);
+    const isIsland = place.kind === 'island';
+    if (isIsland && isRectClear(largeIslands, createSquare(point, ISLAND_PROBE_RADIUS))) continue;
+    const candidates = isIsland
+      ? listIslandLabels(place.name, point, land, isExport)
+      : listBayLabels(place.name, point, land);
+    const label = findFreeLabel(candidates, bounds, occupied);
     if (!label) continue;
     labels.push(label);
     printedNames.add(place.name);

@@ -1,5 +1,5 @@
 import { BlendMode, FilterMode, MipmapMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
-import { createCenteredRect, type Rect } from '../../domain/geo';
+import type { Rect } from '../../domain/geo';
 import { withPaint } from '../paint';
 import { expandRect, getRectCenter } from '../rects';
 
@@ -8,14 +8,25 @@ export function drawIllustration(canvas: SkCanvas, pngBytes: Uint8Array, square:
   const data = Skia.Data.fromBytes(pngBytes);
   const image = Skia.Image.MakeImageFromEncoded(data);
   if (!image) throw new Error(`pngBytes must be an encoded image; received ${pngBytes.length} other bytes`);
-  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-  const size = { width: square.width, height: (square.width * source.height) / source.width };
-  const destination = createCenteredRect(getRectCenter(square), size);
+  const center = getRectCenter(square);
+  const scale = square.width / image.width();
   const tint = Skia.ColorFilter.MakeBlend(Skia.Color(color), BlendMode.SrcIn);
+  canvas.save();
+  canvas.translate(center.x, center.y);
+  canvas.scale(scale, scale);
   withPaint({}, (paint) => {
     paint.setColorFilter(tint);
-    canvas.drawImageRectOptions(image, source, destination, FilterMode.Linear, MipmapMode.Linear, paint);
+    // The native drawImageRectOptions uses Skia's strict constraint, which turns mipmaps off.
+    canvas.drawImageOptions(
+      image,
+      -image.width() / 2,
+      -image.height() / 2,
+      FilterMode.Linear,
+      MipmapMode.Linear,
+      paint,
+    );
   });
+  canvas.restore();
   for (const resource of [tint, image, data]) resource.dispose();
 }
 

@@ -5,7 +5,7 @@ import {
   type Rect,
   type Viewport,
 } from '../../domain/geo';
-import { expandRect, LABEL_DIRECTIONS, movePoint } from '../rects';
+import { createSquare, LABEL_DIRECTIONS, movePoint } from '../rects';
 import { getPinOuterRadius, type OverlayPin, type RouteOverlay } from './routeOverlay';
 
 export type PositionedPin = OverlayPin & { center: Point; outerRadius: number };
@@ -14,7 +14,7 @@ export type PositionedPin = OverlayPin & { center: Point; outerRadius: number };
 const SHIFT_RATIOS = [0.5, 1, 1.5, 2.3];
 
 export function getPinRect({ center, outerRadius }: PositionedPin): Rect {
-  return expandRect({ ...center, width: 0, height: 0 }, outerRadius);
+  return createSquare(center, outerRadius);
 }
 
 function findFreeCenter(point: Point, radius: number, shifts: number[], pins: PositionedPin[]): Point | undefined {

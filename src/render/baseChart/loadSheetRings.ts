@@ -34,14 +34,14 @@ function selectWorldDetail(zoom: number) {
 }
 
 /**
- * Returns the land of every sheet that touches `bbox`. No two sheets cover the same position: an earlier region
+ * Returns the rings of each sheet that touches `bbox`. No two sheets cover the same position: an earlier region
  * replaces a later one, and every region replaces the world coastline.
  */
-export function loadWorldRings(bbox: BoundingBox, zoom: number, hasWorldCoastline: boolean): WorldRing[] {
+export function loadSheetRings(bbox: BoundingBox, zoom: number, hasWorldCoastline: boolean): WorldRing[][] {
   const regions = zoom >= MIN_REGION_ZOOM || !hasWorldCoastline ? REGIONS : [];
-  const regionRings = regions.flatMap((region, index) =>
-    areBoxesOverlapping(bbox, getCoastlineBbox(region)) ? getSheetRings(loadRegionCoastline(region.id), index) : [],
-  );
+  const regionRings = regions
+    .filter((region) => areBoxesOverlapping(bbox, getCoastlineBbox(region)))
+    .map((region) => getSheetRings(loadRegionCoastline(region.id), regions.indexOf(region)));
   const worldSheets = hasWorldCoastline ? loadWorldCoastline(bbox, selectWorldDetail(zoom)) : [];
-  return regionRings.concat(...worldSheets.map((sheet) => getSheetRings(sheet, regions.length)));
+  return [...regionRings, ...worldSheets.map((sheet) => getSheetRings(sheet, regions.length))];
 }

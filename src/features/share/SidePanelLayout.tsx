@@ -1,0 +1,103 @@
+import Share from 'lucide-react-native/icons/share';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../ui/Button';
+import { HeaderDivider } from '../../ui/Divider';
+import { Text } from '../../ui/Text';
+import { createStyles, radii, shadows, sizes, spacing } from '../../ui/theme';
+import { useLayout } from '../../ui/useLayout';
+import { CardPreview } from './CardPreview';
+import { CloseButton } from './CloseButton';
+import { CARD_CONTROLS } from './controls/cardControls';
+import { LandWarning } from './LandWarning';
+import type { CardEditor } from './useCardEditor';
+import { useCardExport } from './useCardExport';
+
+const PANEL_WIDTH = 380;
+const LARGE_TEXT_PANEL_WIDTH = 460;
+const MIN_TALL_WINDOW_HEIGHT = 500;
+
+/** The preview beside a panel of every control, for an iPad and for an iPhone in landscape. */
+export function SidePanelLayout({ editor }: { editor: CardEditor }) {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { isTextLarge } = useLayout();
+  const { isExporting, exportCard } = useCardExport(editor);
+  const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
+  const padding = {
+    paddingTop: top + spacing.sm,
+    paddingRight: right + spacing.lg,
+    paddingBottom: Math.max(bottom, spacing.sm),
+    paddingLeft: left + spacing.lg,
+  };
+  return (
+    <View style={[styles.screen, padding]}>
+      <View style={[styles.stage, width > height && styles.landscapeStage]}>
+        <View style={styles.close}>
+          <CloseButton />
+        </View>
+        <View style={[styles.preview, isTall && styles.tallPreview]}>
+          <LandWarning legs={(editor.dayRoute ?? editor.route).legs} />
+          <CardPreview editor={editor} hasSizeLabel={isTall} />
+        </View>
+      </View>
+      <View style={[styles.panel, { width: isTextLarge ? LARGE_TEXT_PANEL_WIDTH : PANEL_WIDTH }]}>
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          alwaysBounceVertical={false}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.controls}
+        >
+          <View style={styles.section}>
+            <Text accessibilityRole="header" variant="title1">
+              Share card
+            </Text>
+            <HeaderDivider />
+          </View>
+          {CARD_CONTROLS.map(({ title, renderControl }) => (
+            <View key={title} style={styles.section}>
+              <Text accessibilityRole="header" variant="sectionHeader" color="textSecondary">
+                {title}
+              </Text>
+              {renderControl(editor, 'panel')}
+            </View>
+          ))}
+        </ScrollView>
+        <Button
+          label="Export"
+          icon={Share}
+          variant="primary"
+          size={isTall ? 'large' : 'regular'}
+          isBusy={isExporting}
+          onPress={exportCard}
+          style={styles.exportButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+const PANEL_PADDING = 20;
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, flexDirection: 'row', gap: spacing.lg, backgroundColor: colors.background },
+  stage: { flex: 1 },
+  landscapeStage: { flexDirection: 'row', gap: spacing.sm },
+  close: { alignSelf: 'flex-start' },
+  preview: { flex: 1, gap: spacing.md },
+  tallPreview: { paddingVertical: spacing.sm },
+  panel: {
+    maxWidth: '56%',
+    borderRadius: radii.panel,
+    borderCurve: 'continuous',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.panel,
+  },
+  controls: { gap: spacing.lg, padding: PANEL_PADDING, paddingBottom: spacing.xs },
+  section: { gap: spacing.sm },
+  exportButton: { marginHorizontal: PANEL_PADDING, marginTop: spacing.sm, marginBottom: spacing.lg },
+}));

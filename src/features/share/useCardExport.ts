@@ -1,0 +1,40 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { createFileName } from '../../domain/format';
+import { renderCardPng } from '../../render/card/renderCard';
+import { useServices } from '../../services/ServicesContext';
+import { useShowToast } from '../../ui/toast/ToastProvider';
+import type { Anchor } from '../../ui/Touchable';
+import { useStableCallback } from '../../ui/useStableCallback';
+import { waitForPaint } from '../../ui/waitForPaint';
+import type { CardEditor } from './useCardEditor';
+
+export function useCardExport({ voyage, design, caption, illustration }: CardEditor) {
+  const { sharing, readAssetBytes, playHaptic } = useServices();
+  const showToast = useShowToast();
+  const [isExporting, setIsExporting] = useState(false);
+
+  // The callback is stable, so Retry exports the card as it is by then.
+  const shareCard = useStableCallback(async (anchor: Anchor) => {
+    const illustrationBytes = illustration ? await readAssetBytes(illustration.asset) : null;
+    const contents = renderCardPng(design, caption, illustrationBytes);
+    await sharing.shareFile({ fileName: createFileName(voyage.name, 'png'), contents }, anchor);
+  });
+
+  async function exportCard(anchor: Anchor): Promise<void> {
+    Keyboard.dismiss();
+    setIsExporting(true);
+    await waitForPaint();
+    try {
+      await shareCard(anchor);
+      playHaptic('success');
+    } catch {
+      const action = { label: 'Retry', onPress: () => exportCard(anchor) };
+      showToast({ icon: TriangleAlert, text: "Couldn't export the card", action });
+    }
+    setIsExporting(false);
+  }
+
+  return { isExporting, exportCard };
+}
