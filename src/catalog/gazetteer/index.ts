@@ -1,4 +1,4 @@
 export { gazetteerPlaceNamer, type PlaceNamer } from './placeNamer';
 export { isWaterPlace, loadPlaces, type Place } from './places';
-export { searchPlaces } from './searchPlaces';
+export { prepareSearch, searchPlaces } from './searchPlaces';
 export { findMatchRange } from './searchText';

@@ -6,6 +6,16 @@ import { createSearchKey, listQuerySpellings } from './searchText';
 
 let searchIndex: SearchIndex | undefined;
 
+function loadSearchIndex(): SearchIndex {
+  searchIndex ??= REGIONS.flatMap(({ id }) => buildSearchIndex(id, loadPlaces(id)));
+  return searchIndex;
+}
+
+/** Call when a search field opens, so that the first keystroke does not have to validate and index every region. */
+export function prepareSearch(): void {
+  loadSearchIndex();
+}
+
 function searchRegions(query: string): Region[] {
   const spellings = listQuerySpellings(query);
   return REGIONS.filter(({ name, area }) => {
@@ -16,6 +26,5 @@ function searchRegions(query: string): Region[] {
 
 /** An empty `query` matches every region, and the anchorages and harbours closest to `near`. */
 export function searchPlaces(query: string, near: Coordinate): { places: PlaceResult[]; regions: Region[] } {
-  searchIndex ??= REGIONS.flatMap(({ id }) => buildSearchIndex(id, loadPlaces(id)));
-  return { places: querySearchIndex(searchIndex, query, near), regions: searchRegions(query) };
+  return { places: querySearchIndex(loadSearchIndex(), query, near), regions: searchRegions(query) };
 }

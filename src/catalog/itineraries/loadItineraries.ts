@@ -6,6 +6,8 @@ import { readItineraryFiles } from './itineraryFiles';
 const stopSchema = coordinateSchema.merge({
   name: waypointNameSchema,
   stopDurationMinutes: 'number.integer >= 0',
+  /** A position that the arriving leg is routed through, where the shortest way around land would cross a reef. */
+  'via?': coordinateSchema,
   /** The turning points of the leg that arrives at this stop, written by scripts/places. Empty for a direct leg. */
   detourPoints: coordinateSchema.array(),
 });

@@ -34,7 +34,7 @@ export function ChartOverlays({ camera, insets }: { camera: Camera; insets: Inse
       </View>
       <ScaleBar camera={camera} unit={unit} />
       <View style={styles.notice}>
-        <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+        <Text variant="chartCredit" color="textSecondary" allowFontScaling={false}>
           {`Not for navigation · ${COASTLINE_CREDIT}`}
         </Text>
       </View>

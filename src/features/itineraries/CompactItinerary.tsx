@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChartThumbnail } from '../../chart/thumbnail/ChartThumbnail';
 import { listRouteCoordinates, type VoyageRoute } from '../../domain/voyage';
 import { buildThumbnailOverlay } from '../../render/renderThumbnail';
+import { Text } from '../../ui/Text';
 import { createStyles, radii, shadows, sizes, spacing, useTheme } from '../../ui/theme';
 import { BackToListButton } from './BackToListButton';
 import { ItineraryDescription } from './ItineraryDescription';
@@ -13,7 +14,7 @@ import { StartingPlanFooter } from './StartingPlanFooter';
 const CHART_HEIGHT_RATIO = 0.49;
 /** Keeps the route clear of the status bar above it and the sheet below it. */
 const ROUTE_PADDING_RATIO = 0.18;
-const NAVIGATION_BAR_HEIGHT = sizes.minTouchTarget + 2 * spacing.xs;
+const NAVIGATION_BAR_HEIGHT = sizes.minTouchTarget + 2 * spacing.sm;
 const SHEET_PADDING = 20;
 
 function OverviewChart({ route, height }: { route: VoyageRoute; height: number }) {
@@ -38,8 +39,13 @@ export function CompactItinerary({ preview }: { preview: ItineraryPreview }) {
   const sheetReachesBarOffset = chartHeight - radii.sheet - safeArea.top - NAVIGATION_BAR_HEIGHT;
   return (
     <View style={styles.screen}>
-      <View style={[styles.navigationBar, isBarOpaque && styles.opaqueBar, { paddingTop: safeArea.top + spacing.xs }]}>
+      <View style={[styles.navigationBar, isBarOpaque && styles.opaqueBar, { paddingTop: safeArea.top + spacing.sm }]}>
         <BackToListButton />
+        {isBarOpaque && (
+          <Text aria-hidden variant="title2" numberOfLines={1} style={styles.barTitle}>
+            {preview.itinerary.destination}
+          </Text>
+        )}
       </View>
       <ScrollView
         scrollEventThrottle={16}
@@ -65,11 +71,14 @@ const useStyles = createStyles((colors) => ({
     zIndex: 1,
     width: '100%',
     flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
   opaqueBar: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  barTitle: { flex: 1 },
   sheet: {
     marginTop: -radii.sheet,
     padding: SHEET_PADDING,
@@ -77,5 +86,6 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: radii.sheet,
     borderCurve: 'continuous',
     backgroundColor: colors.surface,
+    boxShadow: shadows.panel,
   },
 }));

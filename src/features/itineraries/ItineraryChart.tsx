@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChartViewHandle } from '../../chart/ChartViewProps';
 import { buildChartScene } from '../../chart/scene/buildChartScene';
-import { fitCamera, type Insets } from '../../domain/geo';
+import { createInsetRect, fitCamera, type Insets } from '../../domain/geo';
 import { listRouteCoordinates, type DayRoute, type VoyageRoute } from '../../domain/voyage';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../store/hooks';
@@ -18,7 +18,8 @@ type ItineraryChartProps = {
   coveredWidth: number;
 };
 
-const FIT_PADDING = 64;
+/** Of the shorter side of the uncovered chart. */
+const FIT_PADDING_RATIO = 0.17;
 const CAMERA_DURATION_MS = 600;
 
 const ignoreEvent = () => undefined;
@@ -30,8 +31,11 @@ const READ_ONLY_HANDLERS = {
   onPinDragEnd: ignoreEvent,
 };
 
-function addFitPadding({ top, right, bottom, left }: Insets): Insets {
-  return { top: top + FIT_PADDING, right: right + FIT_PADDING, bottom: bottom + FIT_PADDING, left: left + FIT_PADDING };
+function addFitPadding(size: Size, insets: Insets): Insets {
+  const { width, height } = createInsetRect(size, insets);
+  const padding = FIT_PADDING_RATIO * Math.min(width, height);
+  const { top, right, bottom, left } = insets;
+  return { top: top + padding, right: right + padding, bottom: bottom + padding, left: left + padding };
 }
 
 /** Fills the window with the built-in chart, framed on `selectedDay` or else on the whole route. */
@@ -51,7 +55,7 @@ export function ItineraryChart({ route, selectedDay, coveredWidth }: ItineraryCh
     [route, selectedDay, unit],
   );
   const fittedCamera = useMemo(
-    () => fitCamera(listRouteCoordinates(selectedDay ?? route), size, addFitPadding(coveredInsets)),
+    () => fitCamera(listRouteCoordinates(selectedDay ?? route), size, addFitPadding(size, coveredInsets)),
     [route, selectedDay, size, coveredInsets],
   );
   const [settledCamera, setSettledCamera] = useState(fittedCamera);

@@ -34,7 +34,7 @@ export function ItineraryDayRow({ day, distanceNm, isSelected, onPress }: Itiner
             {` · ${formatDuration(durationMinutes)}`}
           </Text>
         </View>
-        <Text variant="footnote" color="textSecondary">
+        <Text variant="footnote" color="textSecondary" style={styles.notes}>
           {day.notes}
         </Text>
       </View>
@@ -70,6 +70,7 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { backgroundColor: colors.controlFill },
   text: { flex: 1, gap: spacing.xxs },
+  notes: { fontVariant: ['proportional-nums'] },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

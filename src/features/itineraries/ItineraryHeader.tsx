@@ -14,6 +14,7 @@ import { HeaderDivider } from '../../ui/Divider';
 import { Metric } from '../../ui/Metric';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useLayout } from '../../ui/useLayout';
 import type { ItineraryPreview } from './itineraryPreview';
 
 type FigureProps = { text: string; caption: string; accessibilityLabel: string };
@@ -30,6 +31,7 @@ function Figure({ text, caption, accessibilityLabel }: FigureProps) {
 }
 
 export function ItineraryHeader({ preview: { itinerary, route, area, baseName } }: { preview: ItineraryPreview }) {
+  const { isTextLarge } = useLayout();
   const unit = useSetting('unit');
   const speedKnots = useSetting('defaultSpeedKnots');
   const durationMinutes = calculateDurationMinutes(route.distanceNm, speedKnots);
@@ -39,7 +41,8 @@ export function ItineraryHeader({ preview: { itinerary, route, area, baseName } 
       <Text variant="sectionHeader" color="textSecondary">
         {`${area} · ${formatCount(route.days.length, 'day')} from ${baseName}`}
       </Text>
-      <Text accessibilityRole="header" variant="compactLargeTitle" style={styles.title}>
+      {/* Scaled up, the large title would break "Whitsundays" across two lines. */}
+      <Text accessibilityRole="header" variant="title2" style={!isTextLarge && styles.largeTitle}>
         {itinerary.destination}
       </Text>
       <View style={styles.figures}>
@@ -65,7 +68,7 @@ export function ItineraryHeader({ preview: { itinerary, route, area, baseName } 
 }
 
 const styles = StyleSheet.create({
-  title: { fontSize: 31 },
+  largeTitle: { fontSize: 31, lineHeight: 38 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
