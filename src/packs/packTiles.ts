@@ -26,6 +26,10 @@ function projectToTileGrid(coordinate: Coordinate, z: number): Point {
   return { x: x * 2 ** z, y: y * 2 ** z };
 }
 
+function isPointInTile(point: Point, tile: TileId): boolean {
+  return Math.floor(point.x) === tile.x && Math.floor(point.y) === tile.y;
+}
+
 function getTileRange([west, south, east, north]: BoundingBox, z: number): TileRange {
   const min = projectToTileGrid({ lat: north, lon: west }, z);
   const max = projectToTileGrid({ lat: south, lon: east }, z);
@@ -60,27 +64,32 @@ function listSegmentTiles(start: Point, end: Point): TileId[] {
   return tiles;
 }
 
+/** Requires `tiles` of one zoom. */
 function removeDuplicateTiles(tiles: TileId[]): TileId[] {
   const tilesByIndex = new Map<number, TileId>();
   for (const tile of tiles) tilesByIndex.set((tile.x << tile.z) + tile.y, tile);
   return [...tilesByIndex.values()];
 }
 
-function listCoastTiles({ rings, bbox }: CoastlineSheet): TileId[] {
+function listRingTiles(ring: Coordinate[], clipBbox: BoundingBox): TileId[] {
+  const points = ring.map((coordinate) => projectToTileGrid(coordinate, MAX_PACK_ZOOM));
   const tiles: TileId[] = [];
-  for (const ring of rings) {
-    ring.forEach((start, index) => {
-      const end = ring[(index + 1) % ring.length] as Coordinate;
-      if (isClipEdge(bbox, start, end)) return;
-      tiles.push(...listSegmentTiles(projectToTileGrid(start, MAX_PACK_ZOOM), projectToTileGrid(end, MAX_PACK_ZOOM)));
-    });
-  }
-  return removeDuplicateTiles(tiles);
+  points.forEach((start, index) => {
+    const endIndex = (index + 1) % ring.length;
+    const end = points[endIndex] as Point;
+    // Most edges lie within the tile that was added last.
+    const lastTile = tiles.at(-1);
+    if (lastTile && isPointInTile(start, lastTile) && isPointInTile(end, lastTile)) return;
+    if (isClipEdge(clipBbox, ring[index] as Coordinate, ring[endIndex] as Coordinate)) return;
+    tiles.push(...listSegmentTiles(start, end));
+  });
+  return tiles;
 }
 
 /** Lists the tiles that cover `bbox`, lowest zoom first, so that each tile is downloaded after its ancestors. */
 export function listTiles(bbox: BoundingBox, coastline: CoastlineSheet): TileId[] {
-  const coastTiles = listCoastTiles(coastline).filter((tile) => isTileInBbox(tile, bbox));
+  const ringTiles = coastline.rings.flatMap((ring) => listRingTiles(ring, coastline.bbox));
+  const coastTiles = removeDuplicateTiles(ringTiles).filter((tile) => isTileInBbox(tile, bbox));
   const zooms = Array.from({ length: MAX_PACK_ZOOM - MIN_PACK_ZOOM + 1 }, (_, index) => MIN_PACK_ZOOM + index);
   return zooms.flatMap((z) =>
     z < MIN_COAST_ONLY_ZOOM

@@ -1,0 +1,2 @@
+export { SettingsScreen as default } from '../../features/settings/SettingsScreen';
+export { RenderErrorScreen as ErrorBoundary } from '../../features/startup/RenderErrorScreen';
