@@ -41,4 +41,6 @@ export type BuiltInChartProps = ChartViewProps & {
   isOnline: boolean;
   /** Draws stored map tiles over the engraved chart. A new reference redraws every tile. */
   loadRasterTile: RasterTileLoader | null;
+  /** The pins ignore taps and long presses. */
+  isReadOnly?: boolean;
 };

@@ -30,7 +30,7 @@ function useChartSource({ isOnline, loadRasterTile }: BuiltInChartProps): ChartS
 
 /** The built-in engraved chart. To the screen reader it is one image, because the panel offers every edit. */
 export function CoastlineChart(props: BuiltInChartProps) {
-  const { ref, scene, size, initialCamera, onCameraSettle } = props;
+  const { ref, scene, size, initialCamera, isReadOnly = false, onCameraSettle } = props;
   const [settledCamera, setSettledCamera] = useState(initialCamera);
   const handleCameraSettle = useStableCallback((nextCamera: Camera) => {
     setSettledCamera(nextCamera);
@@ -42,7 +42,8 @@ export function CoastlineChart(props: BuiltInChartProps) {
   const layout = useLabelLayout(props, settledCamera);
   const { fontScale } = layout.space;
   const pins = useMemo(() => sortPinsBottomToTop(scene.pins), [scene.pins]);
-  const { gesture, draggedPin } = useChartGesture(camera, usePinTargets(pins, fontScale), props);
+  const pinTargets = usePinTargets(isReadOnly ? [] : pins, fontScale);
+  const { gesture, draggedPin } = useChartGesture(camera, pinTargets, props);
 
   const source = useChartSource(props);
   const lettering = useLettering(layout, source);

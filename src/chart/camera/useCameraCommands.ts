@@ -3,20 +3,13 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { createViewport, wrapWorldPoint, type Size } from '../../domain/geo';
 import type { ChartViewHandle } from '../ChartViewProps';
 import type { ChartCamera } from './useChartCamera';
-import { clampViewport, clampZoom, zoomViewport } from './viewportMath';
+import { clampZoom, zoomViewport } from './viewportMath';
 
 /** Applies the parent's `size` and the commands of `ChartViewHandle` to the camera on the UI thread. */
 export function useCameraCommands(camera: ChartCamera, ref: Ref<ChartViewHandle> | undefined, { width, height }: Size) {
-  const { target, animateTo, reportIfSettled } = camera;
+  const { target, animateTo, resizeTo } = camera;
 
-  // A resize keeps the centre and the zoom, and lets a running animation continue.
-  useLayoutEffect(() => {
-    scheduleOnUI(() => {
-      'worklet';
-      target.set(clampViewport({ ...target.get(), width, height }));
-      reportIfSettled();
-    });
-  }, [width, height, target, reportIfSettled]);
+  useLayoutEffect(() => scheduleOnUI(resizeTo, { width, height }), [resizeTo, width, height]);
 
   useImperativeHandle(
     ref,

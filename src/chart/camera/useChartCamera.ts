@@ -8,7 +8,7 @@ import {
   type EasingFunction,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getViewportCamera, type Camera, type Viewport } from '../../domain/geo';
+import { getViewportCamera, type Camera, type Size, type Viewport } from '../../domain/geo';
 import { useDisplaySettings } from '../../ui/displaySettings';
 import { clampViewport, interpolateViewport, isSameView } from './viewportMath';
 
@@ -26,7 +26,7 @@ export function useChartCamera(initialViewport: Viewport, onSettle: (camera: Cam
   const origin = useSharedValue(initialViewport);
   const target = useSharedValue(clampViewport(initialViewport));
   const progress = useSharedValue(1);
-  const lastSettled = useSharedValue(initialViewport);
+  const hasUnreportedMove = useSharedValue(!isSameView(initialViewport, clampViewport(initialViewport)));
   const viewport = useDerivedValue(() => interpolateViewport(origin.get(), target.get(), progress.get()));
 
   return useMemo(() => {
@@ -38,8 +38,8 @@ export function useChartCamera(initialViewport: Viewport, onSettle: (camera: Cam
 
     const reportIfSettled = () => {
       'worklet';
-      if (progress.get() < 1 || isSameView(target.get(), lastSettled.get())) return;
-      lastSettled.set(target.get());
+      if (progress.get() < 1 || !hasUnreportedMove.get()) return;
+      hasUnreportedMove.set(false);
       scheduleOnRN(onSettle, getViewportCamera(target.get()));
     };
 
@@ -47,6 +47,16 @@ export function useChartCamera(initialViewport: Viewport, onSettle: (camera: Cam
       'worklet';
       target.set(clampViewport(nextViewport));
       progress.set(1);
+      hasUnreportedMove.set(true);
+    };
+
+    /** Keeps the centre and the zoom where the new size allows, and lets a running animation continue. */
+    const resizeTo = (size: Size) => {
+      'worklet';
+      const resizedTarget = clampViewport({ ...target.get(), ...size });
+      if (!isSameView(resizedTarget, target.get())) hasUnreportedMove.set(true);
+      target.set(resizedTarget);
+      reportIfSettled();
     };
 
     const animateTo = (nextViewport: Viewport, durationMs: number, easing?: EasingFunction) => {
@@ -71,6 +81,6 @@ export function useChartCamera(initialViewport: Viewport, onSettle: (camera: Cam
       return wasMoving;
     };
 
-    return { viewport, target, progress, getViewport, jumpTo, animateTo, stopAnimation, reportIfSettled };
-  }, [isMotionReduced, lastSettled, onSettle, origin, progress, target, viewport]);
+    return { viewport, target, progress, getViewport, jumpTo, resizeTo, animateTo, stopAnimation, reportIfSettled };
+  }, [isMotionReduced, hasUnreportedMove, onSettle, origin, progress, target, viewport]);
 }

@@ -7,7 +7,7 @@ import { estimateTextWidth, LEG_LABEL_METRICS } from './labelMetrics';
 import { reserveBestCandidate, type LabelSpace } from './labelSpace';
 import { listCandidatesBesideLine, listCandidatesOnLine } from './legLabelCandidates';
 
-/** In screen points. A shorter leg has a label only on the selected day. */
+/** In screen points. A shorter line has a label only on the selected day. */
 const MIN_OTHER_LEG_LENGTH = 110;
 /** On a narrower chart, another day's label is centred on its leg or dropped. */
 const MIN_WIDE_CHART_WIDTH = 600;
@@ -39,13 +39,15 @@ function listLabelLines(leg: SceneLeg, segments: Segment[]): Segment[][] {
 function placeLegLabel(leg: SceneLeg, pennantDayNumber: number | null, space: LabelSpace): LegLabel | null {
   const isSelected = leg.emphasis === 'selected';
   const segments = space.routeSegments.filter((segment) => segment.leg === leg);
-  if (sumBy(segments, measureSegment) <= (isSelected ? 0 : MIN_OTHER_LEG_LENGTH)) return null;
+  const minLength = isSelected ? 0 : MIN_OTHER_LEG_LENGTH;
+  const lines = listLabelLines(leg, segments).filter((line) => sumBy(line, measureSegment) > minLength);
+  if (lines.length === 0) return null;
 
   const content = { text: leg.labelText, isSelected, crossesLand: leg.landSpans.length > 0, pennantDayNumber };
   const metrics = measureLegLabel(content, space.fontScale);
   const mayCoverLine = !(isSelected && content.crossesLand);
   const mayLeaveLine = isSelected || space.viewport.width >= MIN_WIDE_CHART_WIDTH;
-  const candidates = listLabelLines(leg, segments).flatMap((line) => [
+  const candidates = lines.flatMap((line) => [
     ...(mayCoverLine ? listCandidatesOnLine(line, metrics) : []),
     ...(mayLeaveLine ? listCandidatesBesideLine(line, metrics) : []),
   ]);

@@ -14,8 +14,10 @@ import { estimateTextWidth, NAME_LABEL_METRICS } from './labelMetrics';
 import { reserveBestCandidate, type LabelSpace } from './labelSpace';
 
 const PIN_CLEARANCE = 4;
-/** A wider name tries two lines before one. */
-const MAX_PREFERRED_LINE_WIDTH = 130;
+/** A shorter name, such as "WP 100", stays on one line. */
+const MIN_BREAKABLE_NAME_LENGTH = 7;
+/** A longer name tries two lines before one. */
+const MAX_PREFERRED_LINE_LENGTH = 17;
 
 /** In order of preference. 1 or -1 on an axis puts the label clear of the pin on that side. */
 const SIDES: (Point & Pick<NameLabel, 'textAlign'>)[] = [
@@ -33,10 +35,13 @@ const SIDES: (Point & Pick<NameLabel, 'textAlign'>)[] = [
   { x: -0.6, y: -1, textAlign: 'right' },
 ];
 
+function listPreferredLineBreaks(name: string): string[][] {
+  if (name.length < MIN_BREAKABLE_NAME_LENGTH) return [[name]];
+  return name.length > MAX_PREFERRED_LINE_LENGTH ? listLineBreaks(name).reverse() : listLineBreaks(name);
+}
+
 function listCandidates(name: string, fontSize: number, pinCenter: Point, pinRadius: number) {
-  const lineBreaks = listLineBreaks(name);
-  if (estimateTextWidth(name, fontSize) > MAX_PREFERRED_LINE_WIDTH) lineBreaks.reverse();
-  return lineBreaks.flatMap((lines) => {
+  return listPreferredLineBreaks(name).flatMap((lines) => {
     const text = lines.join('\n');
     const width = Math.max(...lines.map((line) => estimateTextWidth(line, fontSize)));
     const height = Math.ceil(lines.length * fontSize * NAME_LABEL_METRICS.lineHeightRatio);

@@ -1,18 +1,34 @@
 import { useMemo } from 'react';
-import { createViewport, type Camera } from '../../domain/geo';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createViewport, type Camera, type Insets } from '../../domain/geo';
 import type { ChartViewProps } from '../ChartViewProps';
 import { useChartFontScale } from '../useChartFontScale';
 import { placeLabels, type LabelLayout } from './placeLabels';
 
 type LayoutProps = Pick<ChartViewProps, 'scene' | 'size' | 'coveredInsets' | 'controlRects'>;
 
+function mergeInsets(first: Insets, second: Insets): Insets {
+  return {
+    top: Math.max(first.top, second.top),
+    right: Math.max(first.right, second.right),
+    bottom: Math.max(first.bottom, second.bottom),
+    left: Math.max(first.left, second.left),
+  };
+}
+
 export function useLabelLayout(
   { scene, size, coveredInsets, controlRects }: LayoutProps,
   settledCamera: Camera,
 ): LabelLayout {
   const fontScale = useChartFontScale();
-  return useMemo(
-    () => placeLabels(scene, { viewport: createViewport(settledCamera, size), coveredInsets, controlRects, fontScale }),
-    [scene, settledCamera, size, coveredInsets, controlRects, fontScale],
-  );
+  const safeArea = useSafeAreaInsets();
+  return useMemo(() => {
+    const viewport = createViewport(settledCamera, size);
+    return placeLabels(scene, {
+      viewport,
+      coveredInsets: mergeInsets(coveredInsets, safeArea),
+      controlRects,
+      fontScale,
+    });
+  }, [scene, settledCamera, size, coveredInsets, safeArea, controlRects, fontScale]);
 }
