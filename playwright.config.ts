@@ -5,6 +5,8 @@ const devServerSpec = 'devServer.spec.ts';
 
 export default defineConfig({
   testDir: 'e2e',
+  // The root tsconfig.json maps a package to a declaration file, which Playwright would load in its place.
+  tsconfig: require.resolve('expo/tsconfig.base'),
   workers: 2,
   timeout: 240_000,
   expect: { timeout: 20_000 },

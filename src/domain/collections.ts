@@ -6,3 +6,10 @@ export function listAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
+
+/** Like `items[index]`, for an index that must be in range. */
+export function getItemAt<Item>(items: ArrayLike<Item>, index: number): Item {
+  const item = items[index];
+  if (item === undefined) throw new RangeError(`index must be from 0 to ${items.length - 1}; received ${index}`);
+  return item;
+}

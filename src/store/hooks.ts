@@ -1,5 +1,6 @@
-import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
+import { createContext, useEffect, useState, useSyncExternalStore } from 'react';
 import type { Voyage } from '../domain/voyage';
+import { useRequiredContext } from '../ui/useRequiredContext';
 import { getSettings, type AppStore } from './appStore';
 import type { Autosave } from './autosave';
 import type { Settings, ShareDraft } from './schemas';
@@ -8,17 +9,8 @@ import { getActiveVoyage, listSavedVoyages } from './voyageList';
 export const AppStoreContext = createContext<AppStore | null>(null);
 export const AutosaveContext = createContext<Autosave | null>(null);
 
-export function useAppStore(): AppStore {
-  const store = use(AppStoreContext);
-  if (!store) throw new Error('useAppStore requires an AppStoreContext provider');
-  return store;
-}
-
-export function useAutosave(): Autosave {
-  const autosave = use(AutosaveContext);
-  if (!autosave) throw new Error('useAutosave requires an AutosaveContext provider');
-  return autosave;
-}
+export const useAppStore = () => useRequiredContext(AppStoreContext, 'AppStoreContext');
+export const useAutosave = () => useRequiredContext(AutosaveContext, 'AutosaveContext');
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
   const store = useAppStore();

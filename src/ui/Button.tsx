@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 52, paddingHorizontal: spacing.xl },
   busy: { opacity: 1 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, textAlign: 'center', fontVariant: ['proportional-nums'] },
 });

@@ -11,7 +11,8 @@ import { Text } from './Text';
 import { sizes, spacing, useTheme } from './theme';
 import { useLayout } from './useLayout';
 
-const THUMB_SIZE = 27;
+/** The system thumb. Its centre stops half of this short of each end of the track. */
+const THUMB_SIZE = 28;
 const STEPPER_DIAMETER = 52;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -90,8 +91,6 @@ export function SpeedSlider({ accessibilityLabel, caption, speedKnots, unit, onP
           step={SPEED_STEP_KNOTS}
           value={speedKnots}
           tapToSeek
-          thumbSize={THUMB_SIZE}
-          thumbTintColor={colors.sliderThumb}
           minimumTrackTintColor={colors.primaryFill}
           maximumTrackTintColor={colors.separator}
           onValueChange={(value) => onPreview(snapSpeed(value))}

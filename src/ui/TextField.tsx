@@ -7,7 +7,7 @@ import { createStyles, radii, spacing, typography, useTheme } from './theme';
 
 type TextFieldProps = Pick<
   TextInputProps,
-  'placeholder' | 'autoFocus' | 'multiline' | 'autoCapitalize' | 'onSubmitEditing'
+  'placeholder' | 'autoFocus' | 'multiline' | 'autoCapitalize' | 'selectTextOnFocus' | 'onSubmitEditing'
 > & {
   accessibilityLabel: string;
   value: string;
@@ -39,6 +39,7 @@ export function TextField({ maxLength, errorMessage, ...inputProps }: TextFieldP
         <Text
           accessibilityLabel={`${length} of ${maxLength} characters`}
           variant="footnote"
+          maxFontSizeMultiplier={1.3}
           color={length > maxLength ? 'danger' : 'textSecondary'}
           style={inputProps.multiline && styles.multilineCounter}
         >

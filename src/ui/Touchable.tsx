@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { opacities, sizes } from './theme';
 
@@ -6,6 +6,7 @@ import { opacities, sizes } from './theme';
 export type Anchor = View | null;
 
 export type TouchableProps = Omit<PressableProps, 'onPress' | 'style' | 'children' | 'disabled'> & {
+  ref?: RefObject<View | null>;
   accessibilityLabel: string;
   onPress: (anchor: Anchor) => void;
   isDisabled?: boolean;
@@ -14,8 +15,9 @@ export type TouchableProps = Omit<PressableProps, 'onPress' | 'style' | 'childre
 };
 
 /** The base of every control: a role, a label, a 44-point target, and pressed and disabled states. */
-export function Touchable({ onPress, isDisabled = false, style, ...props }: TouchableProps) {
-  const viewRef = useRef<View>(null);
+export function Touchable({ ref, onPress, isDisabled = false, style, ...props }: TouchableProps) {
+  const ownRef = useRef<View>(null);
+  const viewRef = ref ?? ownRef;
   return (
     <Pressable
       ref={viewRef}

@@ -4,6 +4,7 @@ import { clampNumber } from './plane';
 
 export const EARTH_RADIUS_NM = 3440.065;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+const BEARING_EPSILON_RADIANS = 1e-12;
 /** Up to this length a great circle is drawn as one straight Mercator segment. */
 const MAX_SEGMENT_LENGTH_NM = 100;
 
@@ -31,7 +32,8 @@ export function calculateBearingDeg(from: Coordinate, to: Coordinate): number {
     Math.sin(deltaLon) * Math.cos(toLat),
     Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(deltaLon),
   );
-  return (bearing / RADIANS_PER_DEGREE + 360) % 360;
+  // Floating-point error must not turn due north into 359.999….
+  return Math.abs(bearing) < BEARING_EPSILON_RADIANS ? 0 : (bearing / RADIANS_PER_DEGREE + 360) % 360;
 }
 
 /** Returns the position `distanceNm` from `from` along the great circle that starts on `bearingDeg`. */

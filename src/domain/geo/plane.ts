@@ -22,6 +22,10 @@ export function createInsetRect({ width, height }: Size, { top, right, bottom, l
   return { x: left, y: top, width: width - left - right, height: height - top - bottom };
 }
 
+export function getRectCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 export function containsPoint(rect: Rect, { x, y }: Point): boolean {
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
 }

@@ -25,6 +25,11 @@ function getOffsetMinutes(timeZone: string, epochMs: number): number {
 
 /** A clock time that daylight saving skips moves forward by the length of the gap. */
 export function convertToEpochMs({ isoDate, timeZone }: LocalDate, minuteOfDay: number): number {
+  const epochDay = Date.parse(isoDate) / MS_PER_DAY;
+  const offsetMinutes = getOffsetAtUtcMidnight(timeZone, epochDay - 1);
+  const isNearTransition = offsetMinutes !== getOffsetAtUtcMidnight(timeZone, epochDay + 2);
+  if (!isNearTransition) return epochDay * MS_PER_DAY + (minuteOfDay - offsetMinutes) * MS_PER_MINUTE;
+
   const clockTime = { hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 };
   return DateTime.fromISO(isoDate, { zone: timeZone }).set(clockTime).toMillis();
 }

@@ -1,3 +1,4 @@
+import { listAdjacentPairs } from '../collections';
 import { isSameCoordinate, type Coordinate } from '../geo';
 import type { Detour, Voyage } from './types';
 import { updateWaypoint } from './updateVoyage';
@@ -14,6 +15,13 @@ export function isDetourCurrent(detour: Detour, from: Coordinate, to: Coordinate
 /** Sets the detour of the leg that arrives at `waypointId`. `null` makes the leg straight. */
 export function setDetour(voyage: Voyage, waypointId: string, detour: Detour | null): Voyage {
   return updateWaypoint(voyage, waypointId, { detour });
+}
+
+/** Returns the ends of each leg that `refreshDetours` would route. */
+export function listStaleDetourLegs(voyage: Voyage): [Coordinate, Coordinate][] {
+  return listAdjacentPairs(listWaypoints(voyage)).filter(
+    ([from, to]) => to.detour && !isDetourCurrent(to.detour, from, to),
+  );
 }
 
 /** Recalculates each detour whose leg has a changed end. A leg that cannot be routed becomes straight. */

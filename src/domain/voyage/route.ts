@@ -78,3 +78,7 @@ export function buildRoute(days: readonly Day[]): VoyageRoute {
 export function listRouteCoordinates({ stops, legs }: DayRoute | VoyageRoute): Coordinate[] {
   return [...stops.map((stop) => stop.waypoint), ...legs.flatMap((leg) => leg.path)];
 }
+
+export function findStop({ stops }: VoyageRoute, waypointId: string): Stop | undefined {
+  return stops.find(({ waypoint }) => waypoint.id === waypointId);
+}

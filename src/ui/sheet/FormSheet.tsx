@@ -1,12 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { spacing } from '../theme';
 import type { SheetFrameProps } from './PopoverFrame';
-import { useScreenReaderFocus } from './screenReaderFocus';
 import { Sheet } from './Sheet';
 
 type FormSheetProps = SheetFrameProps & {
@@ -27,19 +25,19 @@ export function FormSheet({
   children,
   ...frameProps
 }: FormSheetProps) {
-  const titleRef = useRef<View>(null);
-  useScreenReaderFocus(titleRef, frameProps.anchor);
+  const { isTextVeryLarge } = useLayout();
+  const titleText = (
+    <Text accessibilityRole="header" variant="title3" style={styles.title}>
+      {title}
+    </Text>
+  );
   return (
     <Sheet {...frameProps} onDismiss={hasChanges ? onSubmit : onCancel}>
       <View style={styles.header}>
         <View style={styles.cancel}>
           <IconButton icon={X} accessibilityLabel="Cancel" onPress={onCancel} />
         </View>
-        <View ref={titleRef} accessible accessibilityRole="header" style={styles.titleFrame}>
-          <Text variant="title3" style={styles.title}>
-            {title}
-          </Text>
-        </View>
+        <View style={styles.titleSlot}>{!isTextVeryLarge && titleText}</View>
         <Button label={submitLabel} variant="primary" onPress={onSubmit} />
       </View>
       <ScrollView
@@ -47,6 +45,7 @@ export function FormSheet({
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
+        {isTextVeryLarge && titleText}
         {children}
       </ScrollView>
     </Sheet>
@@ -63,7 +62,7 @@ const styles = StyleSheet.create({
   },
   // As wide as the submit button, so that the title is centred.
   cancel: { width: 72, alignItems: 'flex-start' },
-  titleFrame: { flex: 1 },
-  title: { textAlign: 'center' },
+  titleSlot: { flex: 1 },
+  title: { paddingVertical: spacing.sm, textAlign: 'center' },
   content: { padding: spacing.lg, paddingTop: spacing.md },
 });

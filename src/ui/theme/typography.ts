@@ -20,6 +20,8 @@ export type SerifFamily = keyof typeof SERIF_FONT_ASSETS;
 export const typography = {
   largeTitle: { fontFamily: 'SerifSemiBold', fontSize: 38, lineHeight: 44 },
   compactLargeTitle: { fontFamily: 'SerifSemiBold', fontSize: 34, lineHeight: 40 },
+  display: { fontFamily: 'SerifSemiBold', fontSize: 30, lineHeight: 35 },
+  displayItalic: { fontFamily: 'SerifMediumItalic', fontSize: 30, lineHeight: 35 },
   title1: { fontFamily: 'SerifSemiBold', fontSize: 25, lineHeight: 30 },
   title2: { fontFamily: 'SerifSemiBold', fontSize: 21, lineHeight: 26 },
   title3: { fontFamily: 'SerifSemiBold', fontSize: 18, lineHeight: 22 },
@@ -37,6 +39,7 @@ export const typography = {
   footnoteMedium: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
   footnoteStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 11, lineHeight: 14 },
+  chartCredit: { fontSize: 10, lineHeight: 14 },
   sectionHeader: { fontSize: 11, lineHeight: 14, fontWeight: '600', letterSpacing: 0.8, textTransform: 'uppercase' },
 } as const satisfies Record<string, TextStyle & { fontFamily?: SerifFamily }>;
 

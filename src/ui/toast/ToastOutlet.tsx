@@ -6,12 +6,11 @@ import { spacing } from '../theme';
 import { MessagePill } from './MessagePill';
 import { useShowToast, VisibleToastContext } from './ToastProvider';
 
-/** Shows the current toast while its screen is focused. `style` overrides the position at the bottom of the screen. */
-export function ToastOutlet({ style }: { style?: StyleProp<ViewStyle> }) {
+/** The current toast, while its screen is focused. */
+export function VisibleToast() {
   const toast = use(VisibleToastContext);
   const showToast = useShowToast();
   const isFocused = useIsFocused();
-  const safeArea = useSafeAreaInsets();
   if (!toast || !isFocused) return null;
 
   const { sequenceNumber, text, icon, action } = toast;
@@ -20,13 +19,16 @@ export function ToastOutlet({ style }: { style?: StyleProp<ViewStyle> }) {
     action?.onPress();
   };
   return (
+    <MessagePill key={sequenceNumber} text={text} icon={icon} action={action && { ...action, onPress: handleAction }} />
+  );
+}
+
+/** Positions the toast at the bottom of a screen. `style` overrides the position. */
+export function ToastOutlet({ style }: { style?: StyleProp<ViewStyle> }) {
+  const safeArea = useSafeAreaInsets();
+  return (
     <View style={[styles.outlet, style ?? { bottom: safeArea.bottom + spacing.xl }]}>
-      <MessagePill
-        key={sequenceNumber}
-        text={text}
-        icon={icon}
-        action={action && { ...action, onPress: handleAction }}
-      />
+      <VisibleToast />
     </View>
   );
 }

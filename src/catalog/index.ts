@@ -1,0 +1,5 @@
+export * from './coastline';
+export * from './gazetteer';
+export * from './itineraries';
+export * from './regions';
+export * from './timeZone';

@@ -1,0 +1,66 @@
+import { useMemo, useState } from 'react';
+import { findLegAt } from '../../../chart/scene/findLegAt';
+import { convertCoordinateToScreen, type Coordinate, type Point } from '../../../domain/geo';
+import { useServices } from '../../../services/ServicesContext';
+import { useStableCallback } from '../../../ui/useStableCallback';
+import { useCommands } from '../editing/CommandsProvider';
+import { usePlannerState } from '../state/plannerState';
+import { useChartedRoute } from '../state/PlanProvider';
+
+type RefusedTap = { point: Point; sequenceNumber: number };
+
+/** Turns the chart's taps and drags into edits. `refusedTap` is the latest tap that the waypoint limit refused. */
+export function useChartGestures() {
+  const commands = useCommands();
+  const state = usePlannerState();
+  const { playHaptic } = useServices();
+  const { route, selectedDayId } = useChartedRoute();
+  const [refusedTap, setRefusedTap] = useState<RefusedTap | null>(null);
+
+  const onPress = useStableCallback((coordinate: Coordinate) => {
+    const activity = state.activity.getValue();
+    const viewport = commands.cameraController.getViewport();
+    const selectedLegs = route.days.find(({ day }) => day.id === selectedDayId)?.legs ?? [];
+    const legHit = findLegAt(selectedLegs, coordinate, viewport);
+
+    if (activity?.kind === 'moveWaypoint') {
+      commands.endActivity();
+      commands.moveWaypoint(activity.waypointId, coordinate);
+    } else if (legHit) {
+      commands.startActivity({
+        kind: 'editLeg',
+        arrivalWaypointId: legHit.leg.to.waypoint.id,
+        coordinate: legHit.coordinate,
+      });
+    } else if (!commands.addWaypoint(coordinate)) {
+      setRefusedTap({
+        point: convertCoordinateToScreen(coordinate, viewport),
+        sequenceNumber: (refusedTap?.sequenceNumber ?? 0) + 1,
+      });
+    }
+  });
+
+  const gestureHandlers = useMemo(
+    () => ({
+      onPress,
+      onPinPress(waypointId: string) {
+        if (state.activity.getValue()?.kind === 'moveWaypoint') return;
+        commands.startActivity({ kind: 'editWaypoint', waypointId, anchor: null });
+      },
+      onPinDragStart() {
+        state.isDraggingPin.setValue(true);
+        playHaptic('medium');
+      },
+      onPinDrag: (waypointId: string, coordinate: Coordinate) => state.draggedPin.setValue({ waypointId, coordinate }),
+      onPinDragEnd(waypointId: string, coordinate: Coordinate) {
+        commands.moveWaypoint(waypointId, coordinate);
+        commands.endActivity();
+        state.draggedPin.setValue(null);
+        state.isDraggingPin.setValue(false);
+      },
+    }),
+    [commands, onPress, playHaptic, state],
+  );
+
+  return { gestureHandlers, refusedTap };
+}

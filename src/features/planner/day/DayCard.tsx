@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../ui/Card';
+import { Divider } from '../../../ui/Divider';
+import { FadeInView } from '../../../ui/FadeInView';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { useLiveSchedule } from '../state/LiveScheduleProvider';
+import type { PlannedDay } from '../state/plannedDay';
+import { DayCardFooter } from './DayCardFooter';
+import { DaylightAlerts } from './DaylightAlerts';
+import { DaylightBar } from './DaylightBar';
+import { DAY_CARD_PADDING, DAY_TEXT_INDENT } from './dayMetrics';
+import { DaySummary } from './DaySummary';
+import { StopList } from './StopList';
+
+function LiveDaylight({ dayNumber }: { dayNumber: number }) {
+  const schedule = useLiveSchedule(dayNumber);
+  return (
+    <>
+      <View style={styles.daylight}>
+        <DaylightBar schedule={schedule} dayNumber={dayNumber} />
+      </View>
+      <DaylightAlerts
+        minutesBeforeSunrise={schedule.minutesBeforeSunrise}
+        minutesAfterSunset={schedule.minutesAfterSunset}
+      />
+    </>
+  );
+}
+
+function chooseHint({ stops, legs, isLayDay, hasUncheckedLeg }: PlannedDay): string | null {
+  const [start] = stops;
+  if (hasUncheckedLeg) return 'Land is not checked outside the 16 cruising grounds.';
+  if (!start || legs.length > 0) return null;
+  if (isLayDay) return `The boat stays at ${start.displayName}. Tap the chart to add a stop.`;
+  return `Starts at ${start.displayName}. Tap the chart to add the next stop.`;
+}
+
+/** The selected day, expanded. */
+export function DayCard({ plannedDay }: { plannedDay: PlannedDay }) {
+  const { day, dayNumber, legs, calendar } = plannedDay;
+  const hint = chooseHint(plannedDay);
+  return (
+    <Card testID="day-card" style={styles.card}>
+      <DaySummary plannedDay={plannedDay} isExpanded />
+      <FadeInView durationMs={280}>
+        {calendar && legs.length > 0 && <LiveDaylight dayNumber={dayNumber} />}
+        {day.waypoints.length > 0 && (
+          <>
+            <Divider style={styles.divider} />
+            <StopList plannedDay={plannedDay} />
+          </>
+        )}
+        {hint !== null && (
+          <Text variant="footnote" color="textSecondary" style={styles.hint}>
+            {hint}
+          </Text>
+        )}
+        <Divider style={styles.divider} />
+        <DayCardFooter dayId={day.id} dayNumber={dayNumber} note={day.note} />
+      </FadeInView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xxs },
+  daylight: { paddingHorizontal: DAY_CARD_PADDING, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  divider: { marginHorizontal: DAY_CARD_PADDING },
+  hint: { paddingLeft: DAY_TEXT_INDENT, paddingRight: DAY_CARD_PADDING, paddingBottom: spacing.md },
+});

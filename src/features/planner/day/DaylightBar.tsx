@@ -1,0 +1,97 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { formatClockTime } from '../../../domain/format';
+import type { DaySchedule } from '../../../domain/schedule';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { getDayColor, sizes, spacing, useTheme } from '../../../ui/theme';
+import { InlineAlert } from '../panel/InlineAlert';
+import { buildDaylightPaths, DAYLIGHT_VIEW_BOX, type TimeSpan } from './daylightPaths';
+
+type DaylightBarProps = { schedule: DaySchedule; dayNumber: number };
+
+function DaylightGraphic({ schedule, dayNumber, daylightSpan }: DaylightBarProps & { daylightSpan: TimeSpan }) {
+  const { scheme, colors } = useTheme();
+  const { fill: dayFill } = getDayColor(dayNumber, scheme);
+  const paths = buildDaylightPaths(schedule, daylightSpan);
+  const { width, height } = DAYLIGHT_VIEW_BOX;
+  return (
+    <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="none">
+      <Path d={paths.sunArea} fill={colors.daylightFill} fillOpacity={0.4} />
+      <Path d={paths.underwayAreas} fill={dayFill} fillOpacity={0.16} />
+      <Path d={paths.sunArc} fill="none" stroke={colors.daylightStroke} strokeWidth={0.8} />
+      <Path d={paths.underwayArcs} fill="none" stroke={dayFill} strokeWidth={2} strokeLinecap="round" />
+      <Path d={paths.nightTrack} fill={colors.nightFill} />
+      <Path d={paths.dayTrack} fill={colors.daylightFill} />
+      <Path d={paths.passageBar} fill={dayFill} fillOpacity={0.3} />
+      <Path d={paths.underwayBars} fill={dayFill} />
+      <Path d={paths.darkBars} fill={colors.warning} />
+    </Svg>
+  );
+}
+
+/** Shows the day's passage against its daylight. Without a start date it shows nothing. */
+export function DaylightBar({ schedule, dayNumber }: DaylightBarProps) {
+  const { daylight, departureMinuteOfDay, arrivalMinuteOfDay, minutesBeforeSunrise, minutesAfterSunset } = schedule;
+  if (!daylight) return null;
+  if (daylight.kind !== 'normal') {
+    const isNight = daylight.kind === 'polarNight';
+    return (
+      <InlineAlert
+        isWarning={isNight}
+        icon={isNight ? Moon : Sun}
+        message={isNight ? "The sun doesn't rise on this day" : "The sun doesn't set on this day"}
+      />
+    );
+  }
+
+  const sunrise = formatClockTime(daylight.sunrise.minuteOfDay);
+  const sunset = formatClockTime(daylight.sunset.minuteOfDay);
+  const arrival = formatClockTime(arrivalMinuteOfDay ?? departureMinuteOfDay);
+  return (
+    <View accessible accessibilityLabel={`Sunrise ${sunrise}, arrive ${arrival}, sunset ${sunset}`}>
+      <DaylightGraphic
+        schedule={schedule}
+        dayNumber={dayNumber}
+        daylightSpan={{ start: daylight.sunrise.minuteOfDay, end: daylight.sunset.minuteOfDay }}
+      />
+      <View style={styles.icons}>
+        <Icon glyph={Sunrise} color={minutesBeforeSunrise > 0 ? 'warning' : 'textSecondary'} size={sizes.smallIcon} />
+        <Icon glyph={Sunset} color={minutesAfterSunset > 0 ? 'warning' : 'textSecondary'} size={sizes.smallIcon} />
+      </View>
+      <View style={styles.times}>
+        <Text variant="footnote" color="textSecondary">
+          {sunrise}
+        </Text>
+        <Text variant="footnote" color="textSecondary">
+          <Text variant="footnoteStrong" color={minutesAfterSunset > 0 ? 'warning' : 'textPrimary'}>
+            Arrive {arrival}
+          </Text>
+          {` · sunset ${sunset}`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  icons: {
+    position: 'absolute',
+    top: 6,
+    left: spacing.xs,
+    right: spacing.xs,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  times: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+});

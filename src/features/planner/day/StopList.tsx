@@ -1,0 +1,64 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Fragment, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { checkLegForLand } from '../../../catalog';
+import { getItemAt } from '../../../domain/collections';
+import { describeDuration, describeLeg, formatClockTime, formatLeg, type UnitSystem } from '../../../domain/format';
+import type { LegTimes } from '../../../domain/schedule';
+import type { Leg } from '../../../domain/voyage';
+import { useSetting } from '../../../store/hooks';
+import { spacing } from '../../../ui/theme';
+import { useCommands } from '../editing/CommandsProvider';
+import { Chip } from '../panel/Chip';
+import { InlineAlert } from '../panel/InlineAlert';
+import type { PlannedDay } from '../state/plannedDay';
+import { ArrivalRow } from './ArrivalRow';
+import { StartRow } from './StartRow';
+
+function describeArrival(leg: Leg, { arrivalMinuteOfDay, ashoreMinutes }: LegTimes, unit: UnitSystem): string {
+  const { pinNumber, displayName } = leg.to;
+  const ashore = ashoreMinutes > 0 ? `, ${describeDuration(ashoreMinutes)} ashore` : '';
+  return `Waypoint ${pinNumber}, ${displayName}, ${describeLeg(leg, unit)}, arrive ${formatClockTime(arrivalMinuteOfDay)}${ashore}`;
+}
+
+const LandAlert = memo(function LandAlert({ arrivalWaypointId }: { arrivalWaypointId: string }) {
+  const { routeLeg } = useCommands();
+  return (
+    <View style={styles.alert}>
+      <InlineAlert isWarning icon={TriangleAlert} message="Leg crosses land">
+        <Chip label="Route around land" tone="warning" onPress={() => routeLeg(arrivalWaypointId)} />
+      </InlineAlert>
+    </View>
+  );
+});
+
+/** The start of a day that has waypoints, then one row per leg. */
+export function StopList({ plannedDay }: { plannedDay: PlannedDay }) {
+  const unit = useSetting('unit');
+  const { dayNumber, legs, schedule } = plannedDay;
+  return (
+    <View style={styles.list}>
+      <StartRow plannedDay={plannedDay} />
+      {legs.map((leg, legIndex) => (
+        <Fragment key={leg.to.waypoint.id}>
+          <ArrivalRow
+            waypointId={leg.to.waypoint.id}
+            pinNumber={leg.to.pinNumber}
+            dayNumber={dayNumber}
+            legIndex={legIndex}
+            name={leg.to.displayName}
+            legText={formatLeg(leg, unit) + (leg.isDetour ? ' · around land' : '')}
+            description={describeArrival(leg, getItemAt(schedule.legTimes, legIndex), unit)}
+            isOvernight={legIndex === legs.length - 1}
+          />
+          {checkLegForLand(leg).status === 'crossesLand' && <LandAlert arrivalWaypointId={leg.to.waypoint.id} />}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: spacing.xs },
+  alert: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
+});

@@ -1,0 +1,72 @@
+import { useRef, useSyncExternalStore, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { FadeInView } from '../../../ui/FadeInView';
+import { createStyles, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { useCommands } from '../editing/CommandsProvider';
+import { getActiveWaypointId, usePlannerState } from '../state/plannerState';
+import { DAY_CARD_PADDING } from './dayMetrics';
+import { SwipeToDelete, type SwipeToDeleteHandle } from './SwipeToDelete';
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'edit', label: 'Edit' },
+  { name: 'insert', label: 'Insert before' },
+  { name: 'move', label: 'Move' },
+  { name: 'delete', label: 'Delete' },
+];
+
+type WaypointRowProps = PropsWithChildren<{ waypointId: string; description: string; isSwipeable: boolean }>;
+
+/** Makes a row act on its waypoint: press to edit, swipe to delete, and the screen reader's custom actions. */
+export function WaypointRow({ waypointId, description, isSwipeable, children }: WaypointRowProps) {
+  const styles = useStyles();
+  const { startActivity, deleteWaypoint } = useCommands();
+  const { activity } = usePlannerState();
+  const isActive = useSyncExternalStore(
+    activity.subscribe,
+    () => getActiveWaypointId(activity.getValue()) === waypointId,
+  );
+  const rowRef = useRef<View>(null);
+  const swipeRef = useRef<SwipeToDeleteHandle>(null);
+
+  function performAction(actionName: string) {
+    const anchor = rowRef.current;
+    if (actionName === 'delete') deleteWaypoint(waypointId);
+    else if (actionName === 'insert' || actionName === 'move')
+      startActivity({ kind: 'search', purpose: { kind: actionName, waypointId }, anchor });
+    else startActivity({ kind: 'editWaypoint', waypointId, anchor });
+  }
+
+  function handlePress() {
+    // The release of a swipe can also arrive as a press.
+    if (!swipeRef.current?.isSwiped()) performAction('edit');
+  }
+
+  return (
+    <FadeInView>
+      <SwipeToDelete ref={swipeRef} isEnabled={isSwipeable} onDelete={() => deleteWaypoint(waypointId)}>
+        <Touchable
+          ref={rowRef}
+          accessibilityLabel={description}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
+          onPress={handlePress}
+          style={[styles.row, isActive && styles.activeRow]}
+        >
+          {children}
+        </Touchable>
+      </SwipeToDelete>
+    </FadeInView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: DAY_CARD_PADDING,
+  },
+  activeRow: { backgroundColor: colors.controlFill },
+}));

@@ -1,0 +1,26 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { listDayWarnings } from '../day/dayWarnings';
+import { usePlan } from '../state/PlanProvider';
+
+/** Has the screen reader speak each warning that an edit adds, on any day. */
+export function WarningAnnouncer() {
+  const { days } = usePlan();
+  const knownKeysRef = useRef<Set<string> | null>(null);
+
+  useEffect(() => {
+    const warnings = days.flatMap(({ day, dayNumber, schedule, crossesLand }) =>
+      listDayWarnings(schedule, crossesLand).map(({ text }) => ({
+        key: `${day.id} ${text}`,
+        speech: `Day ${dayNumber}: ${text}`,
+      })),
+    );
+    const knownKeys = knownKeysRef.current;
+    knownKeysRef.current = new Set(warnings.map(({ key }) => key));
+    const newWarnings = knownKeys ? warnings.filter(({ key }) => !knownKeys.has(key)) : [];
+    if (newWarnings.length > 0)
+      AccessibilityInfo.announceForAccessibility(newWarnings.map(({ speech }) => speech).join('. '));
+  }, [days]);
+
+  return null;
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { createStyles, radii, shadows, spacing } from '../../../ui/theme';
+import { createFrameStyle } from '../controls/FloatingSurface';
+import { usePlannerLayout } from '../layout/usePlannerLayout';
+import { LiveScheduleProvider } from '../state/LiveScheduleProvider';
+import { DayList } from './DayList';
+import { SpeedBar } from './SpeedBar';
+import { VoyageSheet } from './VoyageSheet';
+
+/** Floats beside the chart in a wide window, and is a bottom sheet in a narrow one. */
+export function VoyagePanel() {
+  const styles = useStyles();
+  const { panelFrame } = usePlannerLayout();
+  return (
+    <LiveScheduleProvider>
+      {panelFrame ? (
+        <View testID="side-panel" style={[styles.panel, createFrameStyle(panelFrame)]}>
+          <DayList />
+          <SpeedBar />
+        </View>
+      ) : (
+        <VoyageSheet />
+      )}
+    </LiveScheduleProvider>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  panel: {
+    paddingTop: spacing.lg,
+    borderRadius: radii.panel,
+    borderCurve: 'continuous',
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 ${StyleSheet.hairlineWidth}px ${colors.border}, ${shadows.panel}`,
+  },
+}));

@@ -1,0 +1,90 @@
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDisplaySettings } from '../../../ui/displaySettings';
+import { GRABBER_HEIGHT } from '../../../ui/sheet/Grabber';
+import { createStyles, radii, shadows, spacing } from '../../../ui/theme';
+import { shouldLowerSheet, usePlannerLayout } from '../layout/usePlannerLayout';
+import { DETENTS, usePlannerState } from '../state/plannerState';
+import { useChartedRoute } from '../state/PlanProvider';
+import { CollapsedSheetContent } from './CollapsedSheetContent';
+import { DayList } from './DayList';
+import { SheetHandle } from './SheetHandle';
+import { SpeedBar } from './SpeedBar';
+
+// A drag moves the sheet only once it is clearly vertical, which leaves sideways drags to the slider and the rows.
+const ACTIVE_OFFSET_Y: [number, number] = [-14, 14];
+const FAIL_OFFSET_X: [number, number] = [-10, 10];
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetContent() {
+  const { detent, detentHeights } = usePlannerLayout();
+  const { route } = useChartedRoute();
+  const safeArea = useSafeAreaInsets();
+  if (detent === 'collapsed') return <CollapsedSheetContent />;
+
+  const hasWaypoints = route.stops.length > 0;
+  return (
+    <View
+      style={{
+        height: detentHeights[detent] - GRABBER_HEIGHT,
+        paddingBottom: Math.max(safeArea.bottom - spacing.sm, 0),
+      }}
+    >
+      <DayList key={detent} isSelectedDayOnly={detent === 'half' && hasWaypoints} />
+      {(hasWaypoints || detent === 'full') && <SpeedBar />}
+    </View>
+  );
+}
+
+export function VoyageSheet() {
+  const state = usePlannerState();
+  const { detent, detentHeights } = usePlannerLayout();
+  const { isMotionReduced } = useDisplaySettings();
+  const { collapsed, half, full } = detentHeights;
+  const snapPoints = useMemo(() => [collapsed, half, full], [collapsed, half, full]);
+
+  function recordDetent(index: number) {
+    const newDetent = DETENTS[index];
+    // A lowered sheet returns to the user's detent when the activity ends.
+    if (newDetent && !shouldLowerSheet(state.activity.getValue())) state.detent.setValue(newDetent);
+  }
+
+  return (
+    <BottomSheet
+      // By default the sheet is one accessibility element, which hides its controls from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      index={DETENTS.indexOf(detent)}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      overrideReduceMotion={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never}
+      activeOffsetY={ACTIVE_OFFSET_Y}
+      failOffsetX={FAIL_OFFSET_X}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onAnimate={(_fromIndex, toIndex) => recordDetent(toIndex)}
+      onChange={recordDetent}
+    >
+      <SheetContent />
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderCurve: 'continuous',
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 ${StyleSheet.hairlineWidth}px ${colors.border}, ${shadows.panel}`,
+  },
+}));

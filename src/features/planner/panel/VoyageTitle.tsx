@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import { StyleSheet, View } from 'react-native';
+import { formatDateRange, formatFullDate } from '../../../domain/format';
+import { Icon } from '../../../ui/Icon';
+import { IconButton } from '../../../ui/IconButton';
+import { Text } from '../../../ui/Text';
+import { sizes, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { useCommands } from '../editing/CommandsProvider';
+import { usePlan } from '../state/PlanProvider';
+import { useVoyageMenu } from './useVoyageMenu';
+
+// The two lines are closer than 44 points, so each one's target extends away from the other.
+const NAME_HIT_SLOP = { top: 14 };
+const DATE_HIT_SLOP = { bottom: 24 };
+
+type VoyageTitleProps = {
+  /** Follows the dates on the second line. */
+  detail: string | null;
+  isSingleLine?: boolean;
+};
+
+/** The voyage's name and dates, each of which opens its editor, with the Share and menu buttons. */
+export function VoyageTitle({ detail, isSingleLine = false }: VoyageTitleProps) {
+  const { voyage, route } = usePlan();
+  const { startActivity } = useCommands();
+  const openVoyageMenu = useVoyageMenu();
+  const { name, startDate, days } = voyage;
+  const dates = startDate === null ? 'Add a start date' : formatDateRange(startDate, days.length);
+  return (
+    <View style={styles.row}>
+      <View style={styles.lines}>
+        <Touchable
+          accessibilityLabel={`Rename voyage, ${name}`}
+          hitSlop={NAME_HIT_SLOP}
+          onPress={(anchor) => startActivity({ kind: 'renameVoyage', anchor })}
+          style={styles.line}
+        >
+          <Text variant="title1" numberOfLines={isSingleLine ? 1 : 3} style={styles.text}>
+            {name}
+          </Text>
+        </Touchable>
+        <Touchable
+          accessibilityLabel={startDate === null ? dates : `Change start date, ${formatFullDate(startDate)}`}
+          hitSlop={DATE_HIT_SLOP}
+          onPress={(anchor) => startActivity({ kind: 'editStartDate', anchor })}
+          style={styles.line}
+        >
+          <Icon glyph={Calendar} color="accent" size={sizes.inlineIcon} />
+          <Text
+            variant="footnoteMedium"
+            color="accent"
+            numberOfLines={isSingleLine ? 1 : undefined}
+            style={styles.text}
+          >
+            {detail === null ? dates : `${dates} · ${detail}`}
+          </Text>
+        </Touchable>
+      </View>
+      <IconButton
+        icon={Share}
+        accessibilityLabel="Share"
+        isDisabled={route.stops.length === 0}
+        onPress={() => router.navigate('/share')}
+      />
+      <IconButton icon={Ellipsis} accessibilityLabel="Voyage menu" onPress={openVoyageMenu} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: spacing.xl, paddingRight: spacing.md },
+  lines: { flex: 1 },
+  line: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
+});

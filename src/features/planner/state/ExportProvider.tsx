@@ -1,0 +1,12 @@
+import { createContext, type PropsWithChildren } from 'react';
+import { useRequiredContext } from '../../../ui/useRequiredContext';
+import { useVoyageExport } from '../export/useVoyageExport';
+
+const ExportContext = createContext<ReturnType<typeof useVoyageExport> | null>(null);
+
+export const useExportCommands = () => useRequiredContext(ExportContext, 'ExportContext');
+
+/** Shares one export in progress between the voyage menu, which starts it, and the busy message. */
+export function ExportProvider({ children }: PropsWithChildren) {
+  return <ExportContext value={useVoyageExport()}>{children}</ExportContext>;
+}
