@@ -40,14 +40,9 @@ export function useVoyageExport(): VoyageExport {
   const isRunningRef = useRef(false);
 
   async function runExport(shareVoyage: (voyage: Voyage) => Promise<void>, failureText: string) {
-    const voyage = getActiveVoyage(store);
     if (isRunningRef.current) return;
-    if (countWaypoints(voyage) < 2) return showToast({ icon: FileX, text: 'Add at least two waypoints first' });
     isRunningRef.current = true;
-    await shareVoyage(voyage).catch(() => {
-      const action = { label: 'Retry', onPress: () => runExport(shareVoyage, failureText) };
-      showToast({ icon: FileX, text: failureText, action });
-    });
+    await shareVoyage(getActiveVoyage(store)).catch(() => showToast({ icon: FileX, text: failureText }));
     isRunningRef.current = false;
     setBusyMessage(null);
   }
@@ -67,10 +62,10 @@ export function useVoyageExport(): VoyageExport {
   }
 
   const exportGpx = useStableCallback((anchor: Anchor) => {
-    runExport((voyage) => shareGpx(voyage, anchor), "Couldn't export the GPX file");
+    runExport((voyage) => shareGpx(voyage, anchor), "Couldn't export the GPX file. Try again.");
   });
   const exportPassagePlan = useStableCallback((anchor: Anchor) => {
-    runExport((voyage) => sharePassagePlan(voyage, anchor), "Couldn't create the passage plan");
+    runExport((voyage) => sharePassagePlan(voyage, anchor), "Couldn't create the passage plan. Try again.");
   });
   return { exportGpx, exportPassagePlan, busyMessage };
 }

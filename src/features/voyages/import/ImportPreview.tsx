@@ -25,7 +25,7 @@ export function ImportPreview({ gpxDocument, fileName }: { gpxDocument: GpxDocum
   const store = useAppStore();
   const { playHaptic } = useServices();
   const showToast = useShowToast();
-  const { isWide } = useLayout();
+  const { isWide, isTextLarge } = useLayout();
   const safeArea = useSafeAreaInsets();
   const [chosenRoutes, setChosenRoutes] = useState(() => listDefaultRoutes(gpxDocument));
   // Keeps a second tap during the closing transition from importing twice.
@@ -49,6 +49,11 @@ export function ImportPreview({ gpxDocument, fileName }: { gpxDocument: GpxDocum
   const chart = (
     <RouteThumbnail route={route} style={[styles.chart, isWide ? styles.wideChart : styles.compactChart]} />
   );
+  const hint = (
+    <Text variant="footnote" color="textSecondary" style={styles.hint}>
+      Each route becomes one day of a new voyage.
+    </Text>
+  );
   return (
     <View style={[styles.preview, { paddingBottom: Math.max(safeArea.bottom, spacing.lg) }]}>
       {isWide && chart}
@@ -58,13 +63,16 @@ export function ImportPreview({ gpxDocument, fileName }: { gpxDocument: GpxDocum
           routes={gpxDocument.routes}
           chosenRoutes={chosenRoutes}
           onChange={setChosenRoutes}
-          header={!isWide && chart}
+          header={
+            <>
+              {!isWide && chart}
+              {isTextLarge && hint}
+            </>
+          }
           notices={notices}
         />
         <View style={styles.footer}>
-          <Text variant="footnote" color="textSecondary" style={styles.hint}>
-            Each route becomes one day of a new voyage.
-          </Text>
+          {!isTextLarge && hint}
           <Button
             label={chosenRoutes.length === 0 ? 'Import' : `Import ${formatCount(chosenRoutes.length, 'route')}`}
             variant="primary"
@@ -92,5 +100,5 @@ const useStyles = createStyles((colors) => ({
   compactChecklist: { flex: 1 },
   wideChecklist: { width: WIDE_CHECKLIST_WIDTH },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  hint: { textAlign: 'center' },
+  hint: { paddingTop: spacing.xs, textAlign: 'center' },
 }));

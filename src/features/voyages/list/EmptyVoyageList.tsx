@@ -11,7 +11,7 @@ import { spacing, typography } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 
 export function EmptyVoyageList({ header, onCreate }: { header: ReactElement; onCreate: () => void }) {
-  const { isWide, screenMargin } = useLayout();
+  const { isWide, isTextLarge, screenMargin } = useLayout();
   const safeArea = useSafeAreaInsets();
   return (
     <ScrollView
@@ -22,7 +22,7 @@ export function EmptyVoyageList({ header, onCreate }: { header: ReactElement; on
       <View style={styles.body}>
         <Illustration source={shipIllustration} width={isWide ? 360 : 280} />
         <Text accessibilityLabel="No voyages yet — tap the chart to start." variant="title1" style={styles.message}>
-          {'No voyages yet —\n'}
+          No voyages yet —{isTextLarge ? ' ' : '\n'}
           <Text variant="subtitle" color="textSecondary" style={styles.hint}>
             tap the chart to start.
           </Text>

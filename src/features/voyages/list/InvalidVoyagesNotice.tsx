@@ -27,7 +27,7 @@ export function InvalidVoyagesNotice() {
     <Notice
       isWarning
       title={`${formatCount(invalidRowCount, 'voyage')} couldn't be opened`}
-      detail={`${invalidRowCount === 1 ? 'It is' : 'They are'} kept in the saved file. Nothing has been deleted.`}
+      detail={`${invalidRowCount === 1 ? 'It is' : 'They are'} still kept in the saved file.`}
     >
       <Button label="Export the file" icon={Share} variant="raised" onPress={exportData} />
     </Notice>

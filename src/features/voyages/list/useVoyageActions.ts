@@ -48,7 +48,7 @@ export function useVoyageActions() {
         { label: 'Open', onSelect: () => openInPlanner(voyage) },
         { label: 'Rename', onSelect: () => setRenameTarget({ voyage, anchor }) },
         { label: 'Duplicate', onSelect: () => store.voyages.setRecord(duplicateVoyage(voyage)) },
-        { label: 'Delete', isDestructive: true, onSelect: () => confirmDelete(voyage) },
+        { label: 'Delete', isDestructive: true, onSelect: () => void confirmDelete(voyage) },
       ],
     }),
   );

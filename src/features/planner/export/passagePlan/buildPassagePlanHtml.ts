@@ -2,11 +2,11 @@ import { COASTLINE_CREDIT, DISCLAIMER } from '../../../../domain/disclaimer';
 import type { UnitSystem } from '../../../../domain/format';
 import { buildRoute, type DayRoute, type Voyage } from '../../../../domain/voyage';
 import type { RouteImageOptions } from '../../../../render/renderRouteImage';
+import { buildPlannedDay } from '../../state/plannedDay';
 import { buildDaySection } from './daySection';
 import { html, type Markup } from './markup';
 import { buildOverviewSection } from './overviewSection';
 import { calculateChartHeight, CONTENT_WIDTH, paginateBlocks, type Block } from './pageLayout';
-import { buildPlannedDay } from './plannedDay';
 import type { Section } from './Section';
 import { buildStyleSheet, type FontUris } from './styleSheet';
 import { buildChartBlock } from './textBlocks';
@@ -50,6 +50,7 @@ export async function buildPassagePlanHtml(
     <html lang="en">
       <head>
         <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width" />
         <title>${voyage.name}</title>
         ${buildStyleSheet(assets.fontUris)}
       </head>

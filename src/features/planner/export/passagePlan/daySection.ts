@@ -1,3 +1,4 @@
+import { checkLegForLand } from '../../../../catalog';
 import {
   formatBearing,
   formatDayTitle,
@@ -7,26 +8,26 @@ import {
   formatShortDuration,
   type UnitSystem,
 } from '../../../../domain/format';
+import type { PlannedDay } from '../../state/plannedDay';
 import { buildDaylightBlocks } from './daylightBlocks';
 import { buildFootnoteBlocks } from './footnotes';
-import type { PlannedDay } from './plannedDay';
 import type { Section } from './Section';
 import { buildTableBlocks, renderClockTime, type Columns, type Row } from './tableBlocks';
-import { buildContinuationBlock, buildHeadingBlock, buildParagraphBlocks } from './textBlocks';
+import { buildContinuationBlock, buildHeadingBlock, buildParagraphBlocks, buildWarningBlock } from './textBlocks';
 
 const COLUMNS: Columns = [
   { title: 'No.', width: 23, align: 'left' },
-  { title: 'Waypoint', width: 120, align: 'left' },
-  { title: 'Position', width: 150, align: 'left' },
+  { title: 'Waypoint', width: 118, align: 'left' },
+  { title: 'Position', width: 146, align: 'left' },
   { title: 'Bearing', width: 40, align: 'right' },
-  { title: 'Distance', width: 58, align: 'right' },
+  { title: 'Distance', width: 54, align: 'right' },
   { title: 'Arrive', width: 40, align: 'right' },
-  { title: 'Ashore', width: 42, align: 'right' },
+  { title: 'Ashore', width: 52, align: 'right' },
   { title: 'Depart', width: 42, align: 'right' },
 ];
 
 /** Each row has the figures of the leg that arrives at its stop, and the start time of the leg that leaves it. */
-function listStopRows({ stops, legs, schedule, landCrossingLegs }: PlannedDay, unit: UnitSystem): Row[] {
+function listStopRows({ stops, legs, schedule }: PlannedDay, unit: UnitSystem): Row[] {
   return stops.map(({ pinNumber, displayName, waypoint }, index) => {
     const leg = legs[index - 1];
     const arrival = schedule.legTimes[index - 1];
@@ -34,7 +35,7 @@ function listStopRows({ stops, legs, schedule, landCrossingLegs }: PlannedDay, u
     return {
       number: pinNumber,
       name: displayName,
-      warning: leg && landCrossingLegs.includes(leg) ? 'Leg crosses land' : null,
+      warnings: leg && checkLegForLand(leg).status === 'crossesLand' ? ['Leg crosses land'] : [],
       figures: [
         formatPosition(waypoint),
         leg && leg.bearingDeg !== null && formatBearing(leg.bearingDeg),
@@ -63,6 +64,8 @@ export function buildDaySection(day: PlannedDay, unit: UnitSystem): Section {
     continuationTitle: buildContinuationBlock(overline),
     body: [
       ...buildDaylightBlocks(day),
+      // The marked rows of a long day may be on a later page.
+      ...(day.crossesLand ? [buildWarningBlock("This day's route crosses land")] : []),
       ...(rows.length > 0 ? buildTableBlocks(COLUMNS, rows) : []),
       ...buildFootnoteBlocks([day]),
       ...buildParagraphBlocks(day.day.note, 'note'),

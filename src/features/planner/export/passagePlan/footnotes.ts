@@ -1,5 +1,5 @@
+import type { PlannedDay } from '../../state/plannedDay';
 import type { Block } from './pageLayout';
-import type { PlannedDay } from './plannedDay';
 import { buildParagraphBlocks } from './textBlocks';
 
 const DETOUR_FOOTNOTE =
@@ -10,6 +10,6 @@ const UNCHECKED_FOOTNOTE = 'Land is not checked for legs outside the 16 cruising
 export function buildFootnoteBlocks(days: PlannedDay[]): Block[] {
   const footnotes = [];
   if (days.some(({ legs }) => legs.some((leg) => leg.isDetour))) footnotes.push(DETOUR_FOOTNOTE);
-  if (days.some((day) => day.hasUncheckedLegs)) footnotes.push(UNCHECKED_FOOTNOTE);
+  if (days.some((day) => day.hasUncheckedLeg)) footnotes.push(UNCHECKED_FOOTNOTE);
   return buildParagraphBlocks(footnotes.join('\n'), 'footnote');
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../../domain/collections';
 import {
   addDaysToDate,
   formatDateRange,
@@ -7,13 +8,13 @@ import {
   formatWeekdayAndDay,
   type UnitSystem,
 } from '../../../../domain/format';
-import { sumBy } from '../../../../domain/collections';
 import type { Voyage } from '../../../../domain/voyage';
 import { PENNANT } from '../../../../ui/DayBadge';
 import { getDayColor } from '../../../../ui/theme';
+import { listDayWarnings } from '../../day/dayWarnings';
+import type { PlannedDay } from '../../state/plannedDay';
 import { buildFootnoteBlocks } from './footnotes';
 import { html, type Markup } from './markup';
-import type { PlannedDay } from './plannedDay';
 import type { Section } from './Section';
 import { buildTableBlocks, renderClockTime, type Columns, type Row } from './tableBlocks';
 import { buildContinuationBlock, buildHeadingBlock } from './textBlocks';
@@ -53,21 +54,13 @@ function renderPennant({ dayNumber, isLayDay }: PlannedDay): Markup {
   </svg>`;
 }
 
-function formatWarnings({ landCrossingLegs, schedule }: PlannedDay): string | null {
-  const warnings = [];
-  if (landCrossingLegs.length > 0) warnings.push('Crosses land');
-  if (schedule.minutesAfterSunset > 0) warnings.push('After sunset');
-  else if (schedule.minutesBeforeSunrise > 0) warnings.push('Before sunrise');
-  return warnings.length > 0 ? warnings.join(' · ') : null;
-}
-
 function buildDayRow(day: PlannedDay, unit: UnitSystem): Row {
   const { underwayMinutes, departureMinuteOfDay, arrivalMinuteOfDay, daylight } = day.schedule;
   const isSailing = arrivalMinuteOfDay !== null;
   return {
     number: renderPennant(day),
     name: day.legs.at(-1)?.to.displayName ?? (day.isLayDay ? 'Lay day' : 'No legs yet'),
-    warning: formatWarnings(day),
+    warnings: listDayWarnings(day.schedule, day.crossesLand).map(({ text }) => text),
     figures: [
       day.isoDate === null ? NO_VALUE : formatWeekdayAndDay(day.isoDate),
       isSailing ? formatDistance(day.distanceNm, unit) : NO_VALUE,

@@ -8,10 +8,10 @@ import type { Markup } from './markup';
 /** A4 is 842 high. The slack keeps WebKit's rounding to whole pixels from adding a blank page after each one. */
 export const PAGE_SIZE = { width: 595, height: 838 };
 export const PAGE_MARGIN = 40;
-export const FOOTER_HEIGHT = 52;
+export const FOOTER_HEIGHT = 60;
 export const CONTENT_WIDTH = PAGE_SIZE.width - 2 * PAGE_MARGIN;
 const CONTENT_HEIGHT = PAGE_SIZE.height - PAGE_MARGIN - FOOTER_HEIGHT;
-const MIN_CHART_HEIGHT = 300;
+const MIN_CHART_HEIGHT = 260;
 const MAX_CHART_HEIGHT = 456;
 /** Wider than the average of either font, so that an estimated line count errs on the high side. */
 const CHARACTER_WIDTH_EM = 0.55;

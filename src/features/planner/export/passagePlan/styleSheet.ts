@@ -5,10 +5,11 @@ import { FOOTER_HEIGHT, PAGE_MARGIN, PAGE_SIZE, type TextMetrics } from './pageL
 export const TEXT_METRICS = {
   overline: { fontSize: 9, lineHeight: 13 },
   title: { fontSize: 26, lineHeight: 31 },
+  sunTimes: { fontSize: 11, lineHeight: 18 },
   rowName: { fontSize: 11.5, lineHeight: 13 },
   rowFigure: { fontSize: 9.5, lineHeight: 13 },
   warning: { fontSize: 9, lineHeight: 12 },
-  footnote: { fontSize: 8.5, lineHeight: 12 },
+  footnote: { fontSize: 8, lineHeight: 11 },
   note: { fontSize: 13, lineHeight: 17 },
 } satisfies Record<string, TextMetrics>;
 
@@ -16,7 +17,7 @@ export const TEXT_METRICS = {
 export type FontUris = { upright: string; italic: string };
 
 const colors = COLORS.light;
-const SANS_SERIF = '-apple-system, Inter, Helvetica, sans-serif';
+const SANS_SERIF = '-apple-system, Helvetica, sans-serif';
 const SERIF = 'Brygada, Georgia, serif';
 
 function formatFontSize({ fontSize, lineHeight }: TextMetrics): string {
@@ -37,9 +38,9 @@ const PAGE_RULES = `
   .page + .page { page-break-before: always; }
   footer {
     position: absolute; left: ${PAGE_MARGIN}pt; right: ${PAGE_MARGIN}pt; bottom: 0; height: ${FOOTER_HEIGHT}pt;
-    padding-top: 8pt; font-size: 7pt; line-height: 10pt; color: ${colors.textSecondary};
+    padding-top: 16pt; font-size: 7pt; line-height: 10pt; color: ${colors.textSecondary};
   }
-  .pageNumber { position: absolute; top: 8pt; right: 0; }`;
+  .pageNumber { position: absolute; top: 16pt; right: 0; }`;
 
 const BLOCK_RULES = `
   h1, .metric, .name { font-family: ${SERIF}; font-weight: 600; }
@@ -61,7 +62,7 @@ const BLOCK_RULES = `
   .warning svg { display: inline; width: 9pt; height: 9pt; vertical-align: -1pt; }
   .footnote { ${formatFontSize(TEXT_METRICS.footnote)} color: ${colors.textSecondary}; }
   .note { ${formatFontSize(TEXT_METRICS.note)} min-height: ${TEXT_METRICS.note.lineHeight}pt; }
-  .sunTimes { display: flex; justify-content: space-between; font-size: 11pt; line-height: 22pt; color: ${colors.textSecondary}; }
+  .sunTimes { display: flex; justify-content: space-between; ${formatFontSize(TEXT_METRICS.sunTimes)} color: ${colors.textSecondary}; }
   .sunTimes b { font-weight: 600; color: ${colors.textPrimary}; }`;
 
 export function buildStyleSheet({ upright, italic }: FontUris): Markup {

@@ -11,8 +11,8 @@ const ROW_PADDING = 6;
 /** The widths of a table's columns add up to `CONTENT_WIDTH`. */
 type Column = { title: string; width: number; align: 'left' | 'right' };
 export type Columns = [number: Column, name: Column, ...figures: Column[]];
-/** `warning` is one line under the name. */
-export type Row = { number: MarkupValue; name: string; warning: string | null; figures: MarkupValue[] };
+/** Each of `warnings` is one line under the name. */
+export type Row = { number: MarkupValue; name: string; warnings: string[]; figures: MarkupValue[] };
 
 function renderCells(columns: Columns, values: MarkupValue[]): Markup[] {
   return columns.map(
@@ -20,11 +20,11 @@ function renderCells(columns: Columns, values: MarkupValue[]): Markup[] {
   );
 }
 
-function buildRowBlock(columns: Columns, { number, name, warning, figures }: Row): Block {
+function buildRowBlock(columns: Columns, { number, name, warnings, figures }: Row): Block {
   const nameHeight = estimateTextHeight(name, TEXT_METRICS.rowName, columns[1].width);
-  const warningHeight = warning === null ? 0 : TEXT_METRICS.warning.lineHeight;
+  const warningHeight = warnings.length * TEXT_METRICS.warning.lineHeight;
   const height = Math.max(nameHeight + warningHeight + ROW_PADDING, MIN_ROW_HEIGHT);
-  const nameCell = [html`<div class="name">${name}</div>`, warning !== null && renderWarning(warning)];
+  const nameCell = [html`<div class="name">${name}</div>`, warnings.map(renderWarning)];
   const cells = renderCells(columns, [number, nameCell, ...figures]);
   return { height, markup: html`<div class="row" style="min-height: ${height}pt">${cells}</div>` };
 }
