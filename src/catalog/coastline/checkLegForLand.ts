@@ -1,0 +1,30 @@
+import type { Coordinate } from '../../domain/geo';
+import { findLandSpans } from '../../domain/routing';
+import { MAX_WAYPOINT_COUNT, type Leg } from '../../domain/voyage';
+import { findCoveringRegionId } from './coveringRegion';
+import { getOrCreate } from './getOrCreate';
+import { loadCoastIndex } from './landQueries';
+
+/** `noCrossingFound` does not mean that the leg is safe: the data has no reefs, depths or bridges. */
+export type LandCheck =
+  { status: 'crossesLand'; landSpans: [Coordinate, Coordinate][] } | { status: 'noCrossingFound' | 'outsideRegions' };
+
+const MAX_CACHED_CHECK_COUNT = 20 * MAX_WAYPOINT_COUNT;
+
+const checksByEnds = new Map<string, LandCheck>();
+
+function checkDirectLeg(from: Coordinate, to: Coordinate): LandCheck {
+  const regionId = findCoveringRegionId(from, to);
+  if (!regionId) return { status: 'outsideRegions' };
+  const landSpans = findLandSpans(loadCoastIndex(regionId), from, to);
+  return landSpans.length > 0 ? { status: 'crossesLand', landSpans } : { status: 'noCrossingFound' };
+}
+
+/** Memoized by the ends of the leg, so that an edit costs only the checks of the legs that it changes. */
+export function checkLegForLand(leg: Leg): LandCheck {
+  if (leg.isDetour) return { status: 'noCrossingFound' };
+  if (checksByEnds.size >= MAX_CACHED_CHECK_COUNT) checksByEnds.clear();
+  const from = leg.from.waypoint;
+  const to = leg.to.waypoint;
+  return getOrCreate(checksByEnds, `${from.lat},${from.lon},${to.lat},${to.lon}`, () => checkDirectLeg(from, to));
+}

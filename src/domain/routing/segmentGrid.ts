@@ -1,0 +1,59 @@
+import type { Point } from '../geo';
+import type { Segment } from './lineGeometry';
+
+/**
+ * The segments that pass through each cell of a square grid. A query visits only the cells along its line, where an
+ * R-tree would return everything in the line's bounding box.
+ */
+export type SegmentGrid<Item extends Segment> = Map<number, Item[]>;
+
+const CELL_SIZE_METERS = 500;
+/** A cell's key is `row * ROW_STRIDE + column`. Cells 2,048 km apart share a key, which only adds candidates. */
+const ROW_STRIDE = 4096;
+/** Absorbs rounding where a line passes exactly along the edge or through the corner of a cell. */
+const TOLERANCE_METERS = 0.01;
+
+/** Returns the keys of the cells within `paddingMeters` of the line, row by row. */
+function listCellKeys(from: Point, to: Point, paddingMeters: number): number[] {
+  if (from.y > to.y) return listCellKeys(to, from, paddingMeters);
+  const slope = (to.x - from.x) / (to.y - from.y);
+  const lastRow = Math.floor((to.y + paddingMeters) / CELL_SIZE_METERS);
+  const keys: number[] = [];
+  for (let row = Math.floor((from.y - paddingMeters) / CELL_SIZE_METERS); row <= lastRow; row++) {
+    const minY = row * CELL_SIZE_METERS - paddingMeters;
+    const maxY = (row + 1) * CELL_SIZE_METERS + paddingMeters;
+    const entryX = minY > from.y && minY < to.y ? from.x + (minY - from.y) * slope : from.x;
+    const exitX = maxY > from.y && maxY < to.y ? from.x + (maxY - from.y) * slope : to.x;
+    const firstColumn = Math.floor((Math.min(entryX, exitX) - paddingMeters) / CELL_SIZE_METERS);
+    const lastColumn = Math.floor((Math.max(entryX, exitX) + paddingMeters) / CELL_SIZE_METERS);
+    for (let column = firstColumn; column <= lastColumn; column++) keys.push(row * ROW_STRIDE + column);
+  }
+  return keys;
+}
+
+export function buildSegmentGrid<Item extends Segment>(segments: readonly Item[]): SegmentGrid<Item> {
+  const grid: SegmentGrid<Item> = new Map();
+  for (const segment of segments) {
+    for (const key of listCellKeys(segment.start, segment.end, TOLERANCE_METERS)) {
+      const cell = grid.get(key);
+      if (cell) cell.push(segment);
+      else grid.set(key, [segment]);
+    }
+  }
+  return grid;
+}
+
+/** Returns, once each, every segment within `paddingMeters` of the line, and others that share a cell with it. */
+export function listNearbySegments<Item extends Segment>(
+  grid: SegmentGrid<Item>,
+  from: Point,
+  to: Point,
+  paddingMeters: number,
+): Item[] {
+  const segments: Item[] = [];
+  for (const key of listCellKeys(from, to, paddingMeters)) {
+    const cell = grid.get(key);
+    if (cell) segments.push(...cell);
+  }
+  return [...new Set(segments)];
+}
