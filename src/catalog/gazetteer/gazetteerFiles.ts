@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require() defers each file until its first use. */
+/** `require()` defers each file until its first use. */
 export const GAZETTEER_FILES: Record<string, () => unknown> = {
   'virgin-islands': () => require('../../../data/gazetteer/virgin-islands.json'),
   'st-martin': () => require('../../../data/gazetteer/st-martin.json'),

@@ -1,4 +1,3 @@
-import { type } from 'arktype';
 import { MAX_WAYPOINT_NAME_LENGTH } from '../../domain/voyage';
 import { getOrCreate } from '../coastline/getOrCreate';
 import { coordinateSchema } from '../coordinateSchema';

@@ -1,6 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require() defers the files until their first use. */
-
-/** The order is that of the itinerary list. */
+/** `require()` defers the files until the first call. Their order is that of the itinerary list. */
 export function readItineraryFiles(): unknown[] {
   return [
     require('../../../data/itineraries/british-virgin-islands.json'),
