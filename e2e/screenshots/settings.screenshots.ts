@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { PackSeed } from '../../test/support/seedPacks';
+import { buildVirginIslandsWeek } from '../../test/support/voyageBuilders';
 import { seedPreviewPacks } from '../support/packs';
 import { openPreview } from '../support/preview';
 import { captureScreenshot, test } from './capture';
@@ -60,6 +61,16 @@ test('a build with no tile host', async ({ page }) => {
   await captureScreenshot(page, 'settings-no-host');
   await openPreview(page, { path: '/settings/regions?tileHost=none' });
   await captureEndOfPage(page, /^Detailed maps aren't available/, 'settings-regions-no-host');
+});
+
+test('a first download, and its tiles on the chart', async ({ page }) => {
+  await openPreview(page, { path: '/settings/regions', voyages: [buildVirginIslandsWeek()], selectedDayNumber: 3 });
+  await captureRegionList(page, 'settings-regions-empty');
+  await page.getByRole('button', { name: 'Download Virgin Islands' }).click();
+  await page.getByText('1 detailed map ready').waitFor({ timeout: 150_000 });
+  await openPreview(page);
+  await page.getByText('Preview tiles').waitFor();
+  await captureScreenshot(page, 'planner-downloaded-map');
 });
 
 test('large text', async ({ page }) => {

@@ -11,7 +11,9 @@ export type AttemptResult = TileResult | { status: 'retryable'; retryAfterMs: nu
 
 /** Uses the chart's own decoder, so every accepted format can be drawn. */
 function isTileImage(bytes: Uint8Array): boolean {
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
+  const data = Skia.Data.fromBytes(bytes);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
   if (!image) return false;
   const hasTileSize = image.width() === image.height() && image.width() >= TILE_SIZE;
   image.dispose();

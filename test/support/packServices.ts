@@ -5,9 +5,9 @@ import type { PackFiles, TileHost } from '../../src/packs/PackServices';
 
 export const TEST_TILE_COLOR = '#FF00FF';
 
-export type TestPackFiles = PackFiles & { contents: Map<string, Uint8Array>; freeBytes: number };
+type TestPackFiles = PackFiles & { contents: Map<string, Uint8Array>; freeBytes: number };
 
-export type TestTileHost = TileHost & {
+type TestTileHost = TileHost & {
   answeredUrls: string[];
   /** Once `answeredUrls` has this length, requests get no response. */
   responseLimit: number;
