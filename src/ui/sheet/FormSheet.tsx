@@ -4,6 +4,7 @@ import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { spacing } from '../theme';
+import { useLayout } from '../useLayout';
 import type { SheetFrameProps } from './PopoverFrame';
 import { Sheet } from './Sheet';
 
