@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { routeAllLegs } from '../../test/support/routeAllLegs';
 import { buildVirginIslandsWeek } from '../../test/support/voyageBuilders';
 import { openPreview } from '../support/preview';
 import { captureScreenshot, test } from './capture';
@@ -20,7 +21,7 @@ async function capturePreview(page: Page, previewName: string, screenshotName: s
 }
 
 test('share card', async ({ page }) => {
-  await openPreview(page, { path: '/share', voyages: [buildVirginIslandsWeek()], selectedDayNumber: 6 });
+  await openPreview(page, { path: '/share', voyages: [routeAllLegs(buildVirginIslandsWeek())], selectedDayNumber: 6 });
   await capturePreview(page, 'Admiralty post preview', 'share');
 
   await revealControl(page, 'Caption');
@@ -38,7 +39,7 @@ test('share card', async ({ page }) => {
   await capturePreview(page, 'Night Watch story preview, To Jost Van Dyke', 'share-day-story');
 });
 
-test('share card with large text', async ({ page }) => {
+test('share card with large text and legs that cross land', async ({ page }) => {
   await openPreview(page, { path: '/share?fontScale=1.9', voyages: [buildVirginIslandsWeek()] });
   await revealControl(page, 'Illustration');
   await capturePreview(page, 'Admiralty post preview', 'share-large-text');

@@ -32,7 +32,10 @@ export function traceRoundedPolyline<Vertex extends Point>(
     }
     const start = findCurveEnd(point, previous, radius);
     const end = findCurveEnd(point, next, radius);
-    commands.push([PathVerb.Line, start.x, start.y], [PathVerb.Quad, point.x, point.y, end.x, end.y]);
+    // On a short edge, the previous curve ends where this one starts.
+    const isJoined = commands.at(-1)?.[0] === PathVerb.Quad && calculatePointDistance(previous, point) <= 2 * radius;
+    if (!isJoined) commands.push([PathVerb.Line, start.x, start.y]);
+    commands.push([PathVerb.Quad, point.x, point.y, end.x, end.y]);
   });
   return commands;
 }

@@ -43,7 +43,7 @@ export function renderThumbnail(
   const insets = createUniformInsets(paddingRatio * Math.min(size.width, size.height));
   const viewport = createViewport(fitCamera(coordinates, size, insets, MAX_ZOOM), size);
   return renderPngDataUri(size, PIXEL_RATIO, (canvas) => {
-    drawBaseChart(canvas, { viewport, theme, pixelRatio: PIXEL_RATIO, isThumbnail: true });
+    drawBaseChart(canvas, { viewport, theme, pixelRatio: PIXEL_RATIO, isStillImage: true, isThumbnail: true });
     if (!overlay) return;
     drawRouteLines(canvas, overlay, viewport);
     drawPinDiscs(canvas, layoutPins(overlay, viewport), overlay);

@@ -57,7 +57,7 @@ function drawRouteLabels(
 export function drawAnnotatedChart(canvas: SkCanvas, chart: AnnotatedChart, style: AnnotatedChartStyle): void {
   const { viewport, overlay, pins } = chart;
   const { theme, typefaces, pixelRatio } = style;
-  drawBaseChart(canvas, { viewport, theme, pixelRatio });
+  drawBaseChart(canvas, { viewport, theme, pixelRatio, isStillImage: true });
   drawOrnament(canvas, chart, style);
   drawLettering(canvas, chart.placeLabels, { theme, typefaces, viewport });
   drawRouteLines(canvas, overlay, viewport);

@@ -29,9 +29,8 @@ type Framing = { viewport: Viewport; illustration: IllustrationSlot | null };
 type Candidate = { viewport: Viewport; square: Rect };
 
 export const ORNAMENT_CELL_SIZE = 6;
-const MIN_ILLUSTRATION_WIDTH = 120;
-const PREFERRED_ILLUSTRATION_WIDTH = 180;
-const MAX_ILLUSTRATION_WIDTH = 240;
+/** With less room than `withoutShift` the route moves aside, and with less than `withoutZoom` the zoom changes. */
+const ILLUSTRATION_WIDTHS = { max: 240, withoutShift: 180, withoutZoom: 120, min: 84 };
 const MAX_CARTOUCHE_WIDTH = 150;
 const CARTOUCHE_MARGIN = 8;
 /** Closer than this, a short route shows too little coast to be recognized. */
@@ -83,19 +82,17 @@ function listViewports(options: FramingOptions, zoom: number): Viewport[] {
   return listCenters('x').flatMap((x) => centersY.map((y) => ({ ...centered, x, y })));
 }
 
-/** Returns the first viewport at `zoom` with a square of the preferred width, or else the one with the largest square. */
-function findBestCandidate(
-  options: FramingOptions,
-  zoom: number,
-  createBaseMask: (viewport: Viewport) => Mask,
+/** Returns the first candidate with a square of `sufficientWidth`, or else the one with the largest square. */
+function selectCandidate<Input>(
+  inputs: readonly Input[],
+  createCandidate: (input: Input) => Candidate,
+  sufficientWidth: number,
 ): Candidate {
   const candidates: Candidate[] = [];
-  for (const viewport of listViewports(options, zoom)) {
-    const mask = createBaseMask(viewport);
-    coverRoute(mask, options.overlay, viewport);
-    const square = findLargestClearSquare(mask, options.labelBounds);
-    if (square.width >= PREFERRED_ILLUSTRATION_WIDTH) return { viewport, square };
-    candidates.push({ viewport, square });
+  for (const input of inputs) {
+    const candidate = createCandidate(input);
+    if (candidate.square.width >= sufficientWidth) return candidate;
+    candidates.push(candidate);
   }
   return candidates.reduce((best, candidate) => (candidate.square.width > best.square.width ? candidate : best));
 }
@@ -104,13 +101,22 @@ function limitSquare(square: Rect, maxWidth: number): Rect {
   return expandRect(square, Math.min((maxWidth - square.width) / 2, 0));
 }
 
+/** The preferred zoom, then wider views, and last the closest view, which can make a fjord wide enough. */
+function listZooms(options: FramingOptions): number[] {
+  const { zoom } = fitViewport(options, selectMaxZoom(options.overlay));
+  return [...ZOOM_OUT_STEPS.map((step) => zoom - step), fitViewport(options, MAX_REGION_ZOOM).zoom];
+}
+
 function findCandidate(options: FramingOptions, createBaseMask: (viewport: Viewport) => Mask): Candidate | null {
-  const fitZoom = fitViewport(options, selectMaxZoom(options.overlay)).zoom;
-  for (const step of ZOOM_OUT_STEPS) {
-    const candidate = findBestCandidate(options, fitZoom - step, createBaseMask);
-    if (candidate.square.width >= MIN_ILLUSTRATION_WIDTH) return candidate;
+  function createCandidate(viewport: Viewport): Candidate {
+    const mask = createBaseMask(viewport);
+    coverRoute(mask, options.overlay, viewport);
+    return { viewport, square: findLargestClearSquare(mask, options.labelBounds) };
   }
-  return null;
+  const selectAtZoom = (zoom: number) =>
+    selectCandidate(listViewports(options, zoom), createCandidate, ILLUSTRATION_WIDTHS.withoutShift);
+  const candidate = selectCandidate(listZooms(options), selectAtZoom, ILLUSTRATION_WIDTHS.withoutZoom);
+  return candidate.square.width >= ILLUSTRATION_WIDTHS.min ? candidate : null;
 }
 
 /**
@@ -120,9 +126,11 @@ function findCandidate(options: FramingOptions, createBaseMask: (viewport: Viewp
 export function frameRoute(options: FramingOptions): Framing {
   const plainFraming = { viewport: fitViewport(options, selectMaxZoom(options.overlay)), illustration: null };
   if (!options.hasIllustration) return plainFraming;
-  const onWater = findCandidate(options, (viewport) => createLandMask({ viewport }, ORNAMENT_CELL_SIZE));
+  const onWater = findCandidate(options, (viewport) =>
+    createLandMask({ viewport, isStillImage: true }, ORNAMENT_CELL_SIZE),
+  );
   if (onWater) {
-    const square = limitSquare(onWater.square, MAX_ILLUSTRATION_WIDTH);
+    const square = limitSquare(onWater.square, ILLUSTRATION_WIDTHS.max);
     return { viewport: onWater.viewport, illustration: { square, isOnOpenWater: true } };
   }
   const onLand = findCandidate(options, (viewport) => createMask(viewport, ORNAMENT_CELL_SIZE));

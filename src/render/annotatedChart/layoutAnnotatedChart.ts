@@ -32,7 +32,7 @@ const MAX_ROSE_RADIUS = 43;
 const ROSE_EXTENT_RATIO = 1.3;
 
 function layoutRose(options: LayoutOptions, viewport: Viewport, obstacles: readonly Rect[]): Rose | null {
-  const mask = createLandMask({ viewport }, ORNAMENT_CELL_SIZE);
+  const mask = createLandMask({ viewport, isStillImage: true }, ORNAMENT_CELL_SIZE);
   coverRoute(mask, options.overlay, viewport);
   for (const rect of obstacles) coverRect(mask, rect);
   const square = findLargestClearSquare(mask, options.labelBounds);
@@ -56,7 +56,7 @@ export function layoutAnnotatedChart(options: LayoutOptions): AnnotatedChart {
   const occupied = createMask(viewport, LABEL_CELL_SIZE);
   for (const rect of obstacles) coverRect(occupied, rect);
   for (const path of routePaths) coverPolyline(occupied, path, ROUTE_WIDTH);
-  const area = { bounds, occupied, typefaces, land: createLandMask({ viewport }, LABEL_CELL_SIZE) };
+  const area = { bounds, occupied, typefaces, land: createLandMask({ viewport, isStillImage: true }, LABEL_CELL_SIZE) };
   const stopLabels = layoutStopLabels(pins, { fontFamily: 'SerifBold', fontSize: options.nameFontSize }, area);
   const legLabels = lines.flatMap(({ label, path }) => (label && layoutLegLabel(label, path, area)) || []);
   obstacles.push(...[...stopLabels, ...legLabels].map((label) => expandRect(label.rect, 4)));
@@ -64,6 +64,6 @@ export function layoutAnnotatedChart(options: LayoutOptions): AnnotatedChart {
   const rose = layoutRose(options, viewport, obstacles);
   if (rose) obstacles.push(getRoseRect(rose));
   const printedNames = stopLabels.map((label) => label.name);
-  const placeLabels = layoutLettering({ viewport, bounds, obstacles, routePaths, printedNames, isExport: true });
+  const placeLabels = layoutLettering({ viewport, bounds, obstacles, routePaths, printedNames, isStillImage: true });
   return { viewport, overlay, pins, stopLabels, legLabels, placeLabels, illustration, rose };
 }

@@ -13,8 +13,9 @@ export type StopLabel = RouteLabel & { name: string; isOnLand: boolean };
 /** Each label that is positioned is added to `occupied`. */
 export type LabelArea = { bounds: Rect; land: Mask; occupied: Mask; typefaces: Typefaces };
 
-const NAME_GAPS = [4, 9, 15, 21];
+const NAME_GAPS = [4, 8, 13, 19];
 const LABEL_SPACING = 3;
+const COAST_CLEARANCE = 2;
 const LEG_FONT: Font = { fontFamily: 'SerifSemiBold', fontSize: 11.5 };
 const LEG_LABEL_HEIGHT = 19;
 const LEG_LABEL_GAP = 10;
@@ -53,7 +54,7 @@ function isNearestToPin({ rect }: RouteLabel, pin: PositionedPin, pins: readonly
 
 /** Prefers the first candidate on clear water, and otherwise the one that covers the least coast. */
 function selectMostLegible(candidates: readonly RouteLabel[], land: Mask): RouteLabel | undefined {
-  const onWater = candidates.find(({ rect }) => isRectClear(land, rect));
+  const onWater = candidates.find(({ rect }) => isRectClear(land, expandRect(rect, COAST_CLEARANCE)));
   if (onWater) return onWater;
   const uniformities = candidates.map(({ rect }) => Math.abs(measureCoverage(land, rect) - 0.5));
   return candidates[uniformities.indexOf(Math.max(...uniformities))];

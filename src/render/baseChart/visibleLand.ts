@@ -1,5 +1,5 @@
 import { getWorldSize, unprojectPoint, type BoundingBox, type Point, type Viewport } from '../../domain/geo';
-import { measureCrowding, type GetCrowding } from './crowding';
+import { measureCoastDensity } from './coastDensity';
 import { loadSheetRings } from './loadSheetRings';
 import type { WorldRing } from './worldRing';
 
@@ -7,6 +7,8 @@ export type LandOptions = {
   viewport: Viewport;
   /** `false` draws only the regions' land, with a sea grid elsewhere. Defaults to `true`. */
   hasWorldCoastline?: boolean;
+  /** Keeps more detail on a crowded coast than a live tile has time for. */
+  isStillImage?: boolean;
 };
 
 /** Both values are in screen points. `tolerance` is at most `MAX_TOLERANCE`. */
@@ -16,6 +18,7 @@ export type ScreenVertex = Point & {
   clipSides: number;
   /** Cohen-Sutherland outcode: one bit for each side of the viewport that the vertex lies beyond. */
   outcode: number;
+  /** 1 on an ordinary coast; in a marsh or among skerries, how many times denser than that the coast is. */
   crowding: number;
   /** The largest `tolerance` that keeps the vertex. */
   maxTolerance: number;
@@ -27,6 +30,8 @@ export type ScreenRing = { size: number; vertices: ScreenVertex[] };
 /** Exceeds the reach of the outermost water-line, so that a tile draws the lines of land in the adjacent tiles. */
 const CULL_MARGIN = 15;
 const MAX_TOLERANCE = 2;
+/** Drawing time is proportional to the vertex count, so a coast that is denser than this gets less detail. */
+const ORDINARY_DENSITIES = { liveTile: 580, stillImage: 1300 };
 export const MIN_DRAWN_RING_SIZE = 2.5;
 
 /** Of three consecutive vertices beyond one side, the middle one is redundant unless a tolerance keeps it alone. */
@@ -37,7 +42,7 @@ function isLastVertexRedundant(vertices: readonly ScreenVertex[], next: ScreenVe
   return last.maxTolerance <= previous.maxTolerance && last.maxTolerance <= next.maxTolerance;
 }
 
-function projectRing(ring: WorldRing, viewport: Viewport, getCrowding: GetCrowding): ScreenRing {
+function projectRing(ring: WorldRing, viewport: Viewport, getCrowding: (worldPoint: Point) => number): ScreenRing {
   const worldSize = getWorldSize(viewport.zoom);
   const [maxX, maxY] = [viewport.width + CULL_MARGIN, viewport.height + CULL_MARGIN];
   const vertices: ScreenVertex[] = [];
@@ -57,7 +62,7 @@ function projectRing(ring: WorldRing, viewport: Viewport, getCrowding: GetCrowdi
 }
 
 /** Projects the copy of the world whose x runs from 0 to 1. */
-function projectWorld(viewport: Viewport, hasWorldCoastline: boolean): ScreenRing[] {
+function projectWorld({ viewport, hasWorldCoastline = true, isStillImage }: LandOptions): ScreenRing[] {
   const reachX = (viewport.width / 2 + CULL_MARGIN) / getWorldSize(viewport.zoom);
   const reachY = (viewport.height / 2 + CULL_MARGIN) / getWorldSize(viewport.zoom);
   const [minX, maxX] = [Math.max(viewport.x - reachX, 0), Math.min(viewport.x + reachX, 1)];
@@ -65,8 +70,10 @@ function projectWorld(viewport: Viewport, hasWorldCoastline: boolean): ScreenRin
   const southWest = unprojectPoint({ x: minX, y: maxY });
   const northEast = unprojectPoint({ x: maxX, y: minY });
   const bbox: BoundingBox = [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
+  const ordinaryDensity = isStillImage ? ORDINARY_DENSITIES.stillImage : ORDINARY_DENSITIES.liveTile;
   return loadSheetRings(bbox, viewport.zoom, hasWorldCoastline).flatMap((sheetRings) => {
-    const getCrowding = measureCrowding(sheetRings, viewport.zoom);
+    const getDensity = measureCoastDensity(sheetRings, viewport.zoom);
+    const getCrowding = (worldPoint: Point) => Math.max(getDensity(worldPoint) / ordinaryDensity, 1);
     return sheetRings
       .filter((ring) => ring.maxX >= minX && ring.minX <= maxX && ring.maxY >= minY && ring.minY <= maxY)
       .map((ring) => projectRing(ring, viewport, getCrowding));
@@ -74,11 +81,12 @@ function projectWorld(viewport: Viewport, hasWorldCoastline: boolean): ScreenRin
 }
 
 /** Returns the land in and just around `viewport`, which may span the antimeridian. */
-export function findVisibleLand({ viewport, hasWorldCoastline = true }: LandOptions): ScreenRing[] {
+export function findVisibleLand(options: LandOptions): ScreenRing[] {
+  const { viewport } = options;
   const reachX = (viewport.width / 2 + CULL_MARGIN) / getWorldSize(viewport.zoom);
   const firstCopyIndex = Math.floor(viewport.x - reachX);
   return Array.from({ length: Math.ceil(viewport.x + reachX) - firstCopyIndex }).flatMap((_, index) =>
-    projectWorld({ ...viewport, x: viewport.x - firstCopyIndex - index }, hasWorldCoastline),
+    projectWorld({ ...options, viewport: { ...viewport, x: viewport.x - firstCopyIndex - index } }),
   );
 }
 

@@ -1,7 +1,7 @@
-import { listAdjacentPairs } from '../../domain/collections';
+import { getItemAt, listAdjacentPairs } from '../../domain/collections';
 import { isSameCoordinate, projectCoordinate, type BoundingBox, type Coordinate, type Point } from '../../domain/geo';
 
-export type RingVertex = Point & {
+type RingVertex = Point & {
   /** One bit for each side of the clip box that the vertex lies on. An edge whose ends share a bit is not a coast. */
   clipSides: number;
   /** The largest Douglas-Peucker tolerance, in world units, that keeps the vertex. */
@@ -23,8 +23,8 @@ function findClipSides({ lat, lon }: Coordinate, box: BoundingBox): number {
 }
 
 function findFarthestVertex(vertices: RingVertex[], startIndex: number, endIndex: number) {
-  const start = vertices[startIndex] as RingVertex;
-  const end = vertices[endIndex] as RingVertex;
+  const start = getItemAt(vertices, startIndex);
+  const end = getItemAt(vertices, endIndex);
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY || Infinity;
@@ -32,7 +32,7 @@ function findFarthestVertex(vertices: RingVertex[], startIndex: number, endIndex
   let maxSquaredDistance = 0;
   // This loop runs about ten times per vertex of a region, so it allocates nothing.
   for (let index = startIndex + 1; index < endIndex; index++) {
-    const { x, y } = vertices[index] as RingVertex;
+    const { x, y } = getItemAt(vertices, index);
     const projection = ((x - start.x) * deltaX + (y - start.y) * deltaY) / squaredLength;
     const fraction = projection < 0 ? 0 : projection > 1 ? 1 : projection;
     const offsetX = x - start.x - deltaX * fraction;
@@ -51,7 +51,7 @@ function assignTolerances(vertices: RingVertex[], startIndex: number, endIndex: 
   if (endIndex - startIndex < 2) return;
   const { index, distance } = findFarthestVertex(vertices, startIndex, endIndex);
   const tolerance = Math.min(distance, parentTolerance);
-  (vertices[index] as RingVertex).maxTolerance = tolerance;
+  getItemAt(vertices, index).maxTolerance = tolerance;
   assignTolerances(vertices, startIndex, index, tolerance);
   assignTolerances(vertices, index, endIndex, tolerance);
 }

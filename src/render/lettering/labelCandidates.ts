@@ -20,7 +20,10 @@ const ISLAND_FONTS: Font[] = [
   { fontFamily: 'SerifSemiBold', fontSize: 11.5, letterSpacing: 2.4 },
   SMALL_ISLAND_FONT,
 ];
-const EXPORT_ISLAND_FONTS: Font[] = [...ISLAND_FONTS, { fontFamily: 'SerifSemiBold', fontSize: 8, letterSpacing: 0.8 }];
+const STILL_IMAGE_ISLAND_FONTS: Font[] = [
+  ...ISLAND_FONTS,
+  { fontFamily: 'SerifSemiBold', fontSize: 8, letterSpacing: 0.8 },
+];
 const BAY_FONT: Font = { fontFamily: 'SerifMediumItalic', fontSize: 11.5, letterSpacing: 0 };
 
 const ON_LAND_SHIFTS = [4, 8, 12, 17, 23, 30];
@@ -68,8 +71,13 @@ function* listOffshoreLabels(name: string, point: Point, land: Mask): Generator<
 }
 
 /** Yields the labels that suit the land, best first: as large as fits on the island, then in the water beside it. */
-export function* listIslandLabels(name: string, point: Point, land: Mask, isExport: boolean): Generator<PlaceLabel> {
-  yield* listOnLandLabels(name, point, land, isExport ? EXPORT_ISLAND_FONTS : ISLAND_FONTS);
+export function* listIslandLabels(
+  name: string,
+  point: Point,
+  land: Mask,
+  isStillImage: boolean,
+): Generator<PlaceLabel> {
+  yield* listOnLandLabels(name, point, land, isStillImage ? STILL_IMAGE_ISLAND_FONTS : ISLAND_FONTS);
   yield* listOffshoreLabels(name, point, land);
 }
 

@@ -25,8 +25,6 @@ export type LetteringOptions = LandOptions & {
   printedNames: readonly string[];
   /** The area that every label stays within. Defaults to the whole viewport. */
   bounds?: Rect;
-  /** Also tries a size that is too small for a screen. */
-  isExport?: boolean;
 };
 
 const MASK_CELL_SIZE = 2;
@@ -37,8 +35,8 @@ const AREA_PER_LABEL = 55_000;
 const LABEL_SPACING = 12;
 const ROUTE_WIDTH = 6;
 /** A smaller island is not named. */
-const MIN_ISLAND_SIZE = 13;
-const ISLAND_PROBE_RADIUS = 1.5;
+const MIN_ISLAND_SIZE = 15;
+const ISLAND_PROBE_RADIUS = 1;
 
 /** Islands come first, largest first within each region, and then bays. */
 function listPlaces(viewport: Viewport, bounds: Rect): Place[] {
@@ -67,7 +65,7 @@ function findFreeLabel(candidates: Iterable<PlaceLabel>, bounds: Rect, occupied:
 export function layoutLettering(options: LetteringOptions): PlaceLabel[] {
   const {
     viewport,
-    isExport = false,
+    isStillImage = false,
     bounds = { x: 0, y: 0, width: viewport.width, height: viewport.height },
   } = options;
   const places = listPlaces(viewport, bounds);
@@ -84,7 +82,7 @@ export function layoutLettering(options: LetteringOptions): PlaceLabel[] {
     const isIsland = place.kind === 'island';
     if (isIsland && isRectClear(largeIslands, createSquare(point, ISLAND_PROBE_RADIUS))) continue;
     const candidates = isIsland
-      ? listIslandLabels(place.name, point, land, isExport)
+      ? listIslandLabels(place.name, point, land, isStillImage)
       : listBayLabels(place.name, point, land);
     const label = findFreeLabel(candidates, bounds, occupied);
     if (!label) continue;

@@ -18,12 +18,15 @@ const MIN_OPTION_WIDTH = 72;
 
 /** A swatch shows the voyage's first leg in the colours of `theme`. */
 function buildSwatch({ legs, stops }: VoyageRoute, { routeColor: color, casingColor }: CardTheme): ThumbnailSubject {
-  const lines = legs.map(({ path }) => ({ path, color, width: 1.5 }));
-  const pins = stops.map(({ waypoint }) => ({ coordinate: pickCoordinate(waypoint), color, symbolColor: casingColor }));
+  const firstLegs = legs.slice(0, 1);
+  const lines = firstLegs.map(({ path }) => ({ path, color, width: 1.8 }));
+  const pins = stops
+    .slice(0, 2)
+    .map(({ waypoint }) => ({ coordinate: pickCoordinate(waypoint), color, symbolColor: casingColor }));
   return {
-    coordinates: legs.slice(0, 1).flatMap((leg) => leg.path),
-    paddingRatio: 0.3,
-    overlay: { lines, pins, casingColor, pinRadius: 0, dotRadius: 1.8, cornerRadius: 4 },
+    coordinates: firstLegs.flatMap((leg) => leg.path),
+    paddingRatio: 0.22,
+    overlay: { lines, pins, casingColor, pinRadius: 0, dotRadius: 2.6, cornerRadius: 4 },
   };
 }
 
