@@ -38,6 +38,8 @@ test('voyage list', async ({ page }) => {
   await captureScreenshot(page, 'voyages-rename');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'More actions for British Virgin Islands').click();
+  await page.getByRole('menuitem', { name: 'Duplicate' }).click();
+  await getButton(page, 'More actions for British Virgin Islands copy').click();
   await page.getByRole('menuitem', { name: 'Delete' }).click();
   await captureScreenshot(page, 'voyages-delete');
 });

@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useRef, useState } from 'react';
 import { createFileName, formatCount } from '../../../domain/format';
 import { serializeGpx } from '../../../domain/gpx';
-import { buildRoute, countWaypoints, type Voyage } from '../../../domain/voyage';
+import { buildRoute, type Voyage } from '../../../domain/voyage';
 import { useTypefaces } from '../../../render/typefaces';
 import type { Confirmation } from '../../../services/Services';
 import { useServices } from '../../../services/ServicesContext';
@@ -30,7 +30,10 @@ function buildDetourConfirmation(detourCount: number): Confirmation {
   };
 }
 
-/** Shares the active voyage. The functions never change identity, and do nothing while an export is running. */
+/**
+ * Shares the active voyage, which must have a leg. The functions never change identity, and do nothing while an export
+ * is running.
+ */
 export function useVoyageExport(): VoyageExport {
   const store = useAppStore();
   const { dialogs, sharing, readAssetBytes } = useServices();

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RouteThumbnail } from '../../../chart/thumbnail/RouteThumbnail';
 import { formatCount } from '../../../domain/format';
@@ -18,14 +18,17 @@ import { useLayout } from '../../../ui/useLayout';
 import { listImportNotices } from './importMessages';
 import { RouteChecklist } from './RouteChecklist';
 
-const WIDE_CHECKLIST_WIDTH = 420;
+const SIDE_CHECKLIST_WIDTH = 420;
+const STACKED_CHART_ASPECT_RATIO = 1.8;
 
 export function ImportPreview({ gpxDocument, fileName }: { gpxDocument: GpxDocument; fileName: string }) {
   const styles = useStyles();
   const store = useAppStore();
   const { playHaptic } = useServices();
   const showToast = useShowToast();
-  const { isWide, isTextLarge } = useLayout();
+  const { isTextLarge } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = width > height;
   const safeArea = useSafeAreaInsets();
   const [chosenRoutes, setChosenRoutes] = useState(() => listDefaultRoutes(gpxDocument));
   // Keeps a second tap during the closing transition from importing twice.
@@ -47,7 +50,10 @@ export function ImportPreview({ gpxDocument, fileName }: { gpxDocument: GpxDocum
   }
 
   const chart = (
-    <RouteThumbnail route={route} style={[styles.chart, isWide ? styles.wideChart : styles.compactChart]} />
+    <RouteThumbnail
+      route={route}
+      style={[styles.chart, isSideBySide ? styles.sideChart : { height: width / STACKED_CHART_ASPECT_RATIO }]}
+    />
   );
   const hint = (
     <Text variant="footnote" color="textSecondary" style={styles.hint}>
@@ -56,8 +62,8 @@ export function ImportPreview({ gpxDocument, fileName }: { gpxDocument: GpxDocum
   );
   return (
     <View style={[styles.preview, { paddingBottom: Math.max(safeArea.bottom, spacing.lg) }]}>
-      {isWide && chart}
-      <View style={isWide ? styles.wideChecklist : styles.compactChecklist}>
+      {isSideBySide && chart}
+      <View style={isSideBySide ? styles.sideChecklist : styles.stackedChecklist}>
         <RouteChecklist
           fileName={fileName}
           routes={gpxDocument.routes}
@@ -65,7 +71,7 @@ export function ImportPreview({ gpxDocument, fileName }: { gpxDocument: GpxDocum
           onChange={setChosenRoutes}
           header={
             <>
-              {!isWide && chart}
+              {!isSideBySide && chart}
               {isTextLarge && hint}
             </>
           }
@@ -95,10 +101,9 @@ const useStyles = createStyles((colors) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
-  compactChart: { height: 216 },
-  wideChart: { flex: 1, marginLeft: spacing.lg },
-  compactChecklist: { flex: 1 },
-  wideChecklist: { width: WIDE_CHECKLIST_WIDTH },
+  sideChart: { flex: 1, marginLeft: spacing.lg },
+  stackedChecklist: { flex: 1 },
+  sideChecklist: { width: SIDE_CHECKLIST_WIDTH },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   hint: { paddingTop: spacing.xs, textAlign: 'center' },
 }));
