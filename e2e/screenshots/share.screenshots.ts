@@ -45,6 +45,12 @@ test('share card with large text and legs that cross land', async ({ page }) => 
   await capturePreview(page, 'Admiralty post preview', 'share-large-text');
 });
 
+test('share card in a short landscape window', async ({ page }) => {
+  await page.setViewportSize({ width: 667, height: 375 });
+  await openPreview(page, { path: '/share', voyages: [buildVirginIslandsWeek()] });
+  await capturePreview(page, 'Admiralty post preview', 'share-short-window');
+});
+
 test('share card of a voyage without legs', async ({ page }) => {
   await openPreview(page, { path: '/share' });
   await captureScreenshot(page, 'share-empty');

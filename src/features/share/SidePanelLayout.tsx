@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/Button';
 import { HeaderDivider } from '../../ui/Divider';
 import { Text } from '../../ui/Text';
-import { createStyles, radii, shadows, sizes, spacing } from '../../ui/theme';
+import { createStyles, radii, shadows, spacing } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
 import { CardPreview } from './CardPreview';
 import { CloseButton } from './CloseButton';
@@ -15,6 +15,7 @@ import { useCardExport } from './useCardExport';
 
 const PANEL_WIDTH = 380;
 const LARGE_TEXT_PANEL_WIDTH = 460;
+const PANEL_PADDING = 20;
 const MIN_TALL_WINDOW_HEIGHT = 500;
 
 /** The preview beside a panel of every control, for an iPad and for an iPhone in landscape. */
@@ -78,8 +79,6 @@ export function SidePanelLayout({ editor }: { editor: CardEditor }) {
     </View>
   );
 }
-
-const PANEL_PADDING = 20;
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, flexDirection: 'row', gap: spacing.lg, backgroundColor: colors.background },

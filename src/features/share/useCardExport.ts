@@ -19,6 +19,7 @@ export function useCardExport({ voyage, design, caption, illustration }: CardEdi
   const shareCard = useStableCallback(async (anchor: Anchor) => {
     const illustrationBytes = illustration ? await readAssetBytes(illustration.asset) : null;
     const contents = renderCardPng(design, caption, illustrationBytes);
+    playHaptic('success');
     await sharing.shareFile({ fileName: createFileName(voyage.name, 'png'), contents }, anchor);
   });
 
@@ -28,7 +29,6 @@ export function useCardExport({ voyage, design, caption, illustration }: CardEdi
     await waitForPaint();
     try {
       await shareCard(anchor);
-      playHaptic('success');
     } catch {
       const action = { label: 'Retry', onPress: () => exportCard(anchor) };
       showToast({ icon: TriangleAlert, text: "Couldn't export the card", action });

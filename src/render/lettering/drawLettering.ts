@@ -6,9 +6,9 @@ import { centerLines, drawText } from '../text';
 import type { Typefaces } from '../typefaces';
 import type { PlaceLabel } from './labelCandidates';
 
-export type LetteringStyle = { theme: ChartTheme; typefaces: Typefaces; viewport: Size };
+type LetteringStyle = { theme: ChartTheme; typefaces: Typefaces; viewport: Size };
 
-export function getLabelColor({ kind, isOnLand }: PlaceLabel, theme: ChartTheme): string {
+function getLabelColor({ kind, isOnLand }: PlaceLabel, theme: ChartTheme): string {
   if (kind === 'bay') return theme.waterLabel;
   return isOnLand ? theme.landLabel : (theme.offshoreLabel ?? theme.landLabel);
 }

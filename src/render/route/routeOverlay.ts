@@ -38,8 +38,8 @@ export type RouteOverlay = {
   cornerRadius: number;
 };
 
-export const PIN_CASING_WIDTH = 1.3;
-export const BASE_RING_WIDTH = 3;
+const PIN_CASING_WIDTH = 1.3;
+const BASE_RING_WIDTH = 3;
 
 /** Includes the casing and the ring. */
 export function getPinOuterRadius({ symbol, hasRing }: OverlayPin, overlay: RouteOverlay): number {
