@@ -6,12 +6,12 @@ import { CoastlineChart } from '../src/chart/CoastlineChart';
 import type { Point } from '../src/domain/geo';
 import { OFFLINE_DEBOUNCE_MS } from '../src/features/planner/chart/useChartSource';
 import { renderImage } from '../src/render/renderImage';
-import { getActiveVoyage } from '../src/store/voyageList';
 import { getDayColor } from '../src/ui/theme';
 import { createTestServices } from './support/createTestServices';
 import { advanceTime, IPAD_WINDOW, launchApp, pressButton, readSavedStore } from './support/launchApp';
 import { createTestTileHost, TEST_TILE_COLOR } from './support/packServices';
-import { readPixelColor } from './support/readPixelColor';
+import { getPixelColor, readBitmap } from './support/pixels';
+import { readSavedVoyage } from './support/planner';
 import { buildVoyage } from './support/voyageBuilders';
 
 const SETTLE_DURATION_MS = 2000;
@@ -26,12 +26,12 @@ const VOYAGE = buildVoyage([
 /** Returns the distinct colours of every second pixel in the middle row of the chart's canvas. */
 function listMiddleRowColors(): string[] {
   const picture = screen.UNSAFE_getByType(Picture).props.picture.get();
-  const image = renderImage(IPAD_WINDOW, 1, (canvas) => canvas.drawPicture(picture));
+  const bitmap = readBitmap(renderImage(IPAD_WINDOW, 1, (canvas) => canvas.drawPicture(picture)));
   const points = Array.from({ length: IPAD_WINDOW.width / 2 }, (_, index) => ({
     x: 2 * index,
     y: IPAD_WINDOW.height / 2,
   }));
-  return [...new Set(points.map((point) => readPixelColor(image, point)))];
+  return [...new Set(points.map((point) => getPixelColor(bitmap, point)))];
 }
 
 async function tapChart(point: Point): Promise<void> {
@@ -81,7 +81,7 @@ describe('the offline chart in a ready pack', () => {
     const services = await launchOfflineWithPack();
     await tapChart({ x: 200, y: 200 });
     await tapChart({ x: 200, y: 600 });
-    const waypoints = getActiveVoyage(await readSavedStore(services)).days.flatMap((day) => day.waypoints);
+    const waypoints = (await readSavedVoyage(services)).days.flatMap((day) => day.waypoints);
     const [northLat = NaN, southLat = NaN] = waypoints.slice(2).map(({ lat }) => lat);
     // One degree of latitude is 60.04 nm: 3440.065 nm * pi / 180.
     const expectedDistanceNm = (northLat - southLat) * 60.04;

@@ -2,23 +2,13 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { DISCLAIMER } from '../src/domain/disclaimer';
 import { getSettings } from '../src/store/appStore';
-import { getActiveVoyage } from '../src/store/voyageList';
 import { COLORS } from '../src/ui/theme';
 import { createTestServices } from './support/createTestServices';
 import { advanceTime, IPAD_WINDOW, IPHONE_WINDOW, launchApp, pressButton, readSavedStore } from './support/launchApp';
+import { buildSeaPosition, readSavedVoyage, releaseSlider } from './support/planner';
 import { buildVoyage } from './support/voyageBuilders';
 
-// One degree of latitude is 60.04 nm: 3440.065 nm * pi / 180.
-const buildSingleLegVoyage = (distanceNm: number) =>
-  buildVoyage(
-    [
-      [
-        { lat: 0, lon: -30 },
-        { lat: distanceNm / 60.04, lon: -30 },
-      ],
-    ],
-    { speedKnots: 6 },
-  );
+const TEN_NM_VOYAGE = buildVoyage([[buildSeaPosition(0), buildSeaPosition(10)]], { speedKnots: 6 });
 
 async function chooseSegment(name: string): Promise<void> {
   fireEvent.press(screen.getByRole('radio', { name }));
@@ -32,7 +22,7 @@ async function pressLink(name: string): Promise<void> {
 
 describe('units', () => {
   it('shows a 10 nm leg as 11.5 mi after a change to mph', async () => {
-    await launchApp({ voyages: [buildSingleLegVoyage(10)], url: '/settings' });
+    await launchApp({ voyages: [TEN_NM_VOYAGE], url: '/settings' });
     await chooseSegment('mph and statute miles');
     await pressButton('Back to Chart');
     expect(screen.getByText(/11\.5 mi · 000°/)).toBeOnTheScreen();
@@ -48,20 +38,20 @@ describe('units', () => {
 describe('the default speed', () => {
   it('is saved in knots while the unit is mph', async () => {
     const { services } = await launchApp({ settings: { unit: 'statute' }, url: '/settings' });
-    fireEvent(screen.getByTestId('speed-slider'), 'slidingComplete', 7.5);
+    releaseSlider(7.5);
     expect(getSettings(await readSavedStore(services)).defaultSpeedKnots).toBe(7.5);
   });
 
   it('applies to the blank voyage of a first launch', async () => {
     const { services } = await launchApp({ url: '/settings' });
-    fireEvent(screen.getByTestId('speed-slider'), 'slidingComplete', 9);
-    expect(getActiveVoyage(await readSavedStore(services)).speedKnots).toBe(9);
+    releaseSlider(9);
+    expect((await readSavedVoyage(services)).speedKnots).toBe(9);
   });
 
   it('does not change an existing voyage', async () => {
-    const { services } = await launchApp({ voyages: [buildSingleLegVoyage(10)], url: '/settings' });
-    fireEvent(screen.getByTestId('speed-slider'), 'slidingComplete', 9);
-    expect(getActiveVoyage(await readSavedStore(services)).speedKnots).toBe(6);
+    const { services } = await launchApp({ voyages: [TEN_NM_VOYAGE], url: '/settings' });
+    releaseSlider(9);
+    expect((await readSavedVoyage(services)).speedKnots).toBe(6);
   });
 });
 
