@@ -60,6 +60,7 @@ describe('the recovery screen', () => {
     await startWithStoredJson(CORRUPT_JSON);
     await pressButton('Start with no voyages');
     await pressAlertButton('Start again');
+    await pressButton('I understand');
     expect(screen.getByText('Untitled voyage')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { STORE_KEY } from '../../dev/browserStorage';
+import { AUTOSAVE_DELAY_MS } from '../../src/store/autosave';
 import { createSeededStore, type StoreSeed } from '../../test/support/seedStore';
 
 /** Opens `path` with the seed in browser storage. A reload keeps what the app has saved since. */
@@ -21,4 +22,9 @@ export async function setConnectivity(page: Page, isOnline: boolean): Promise<vo
     Object.defineProperty(navigator, 'onLine', { value, configurable: true });
     window.dispatchEvent(new Event(value ? 'online' : 'offline'));
   }, isOnline);
+}
+
+export async function waitForAutosave(page: Page): Promise<void> {
+  // Timers fire in order, so this one follows the app's however busy the page is.
+  await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), 3 * AUTOSAVE_DELAY_MS);
 }

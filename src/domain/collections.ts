@@ -13,3 +13,10 @@ export function getItemAt<Item>(items: ArrayLike<Item>, index: number): Item {
   if (item === undefined) throw new RangeError(`index must be from 0 to ${items.length - 1}; received ${index}`);
   return item;
 }
+
+/** Returns the value of `key` in `cache`, after storing the result of `createValue` if there is none. */
+export function getOrCreate<Key, Value>(cache: Map<Key, Value>, key: Key, createValue: () => Value): Value {
+  const value = cache.get(key) ?? createValue();
+  cache.set(key, value);
+  return value;
+}

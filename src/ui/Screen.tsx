@@ -10,6 +10,9 @@ import { createStyles, spacing } from './theme';
 import { ToastOutlet } from './toast/ToastOutlet';
 import { useLayout } from './useLayout';
 
+/** Keeps the longest one-word title on one line in a 320-point window. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 /** A screen opened by a link has no history, so it goes back to the planner. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
@@ -57,7 +60,11 @@ export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: str
   return (
     <View>
       <View style={styles.titleRow}>
-        <Text accessibilityRole="header" variant={isWide ? 'largeTitle' : 'compactLargeTitle'}>
+        <Text
+          accessibilityRole="header"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          variant={isWide ? 'largeTitle' : 'compactLargeTitle'}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -1,6 +1,5 @@
 import { loadRegionCoastline } from '../../src/catalog/coastline';
-import { getOrCreate } from '../../src/catalog/coastline/getOrCreate';
-import { listAdjacentPairs, sumBy } from '../../src/domain/collections';
+import { getOrCreate, listAdjacentPairs, sumBy } from '../../src/domain/collections';
 import { projectCoordinate, type Coordinate, type Point } from '../../src/domain/geo';
 
 type Line = Point & { deltaX: number; deltaY: number };

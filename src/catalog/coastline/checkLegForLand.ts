@@ -2,7 +2,7 @@ import type { Coordinate } from '../../domain/geo';
 import { findLandSpans } from '../../domain/routing';
 import { MAX_WAYPOINT_COUNT, type Leg } from '../../domain/voyage';
 import { findCoveringRegionId } from './coveringRegion';
-import { getOrCreate } from './getOrCreate';
+import { getOrCreate } from '../../domain/collections';
 import { loadCoastIndex } from './landQueries';
 
 /** `noCrossingFound` does not mean that the leg is safe: the data has no reefs, depths or bridges. */

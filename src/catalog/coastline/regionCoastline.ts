@@ -3,7 +3,7 @@ import type { CoastlineSheet } from '../../domain/routing';
 import type { Region } from '../regions';
 import { REGION_FILES } from './dataFiles';
 import { decodeSheet, encodedSheetSchema } from './encodedSheet';
-import { getOrCreate } from './getOrCreate';
+import { getOrCreate } from '../../domain/collections';
 
 // scripts/coastline/regions.py declares the same two values.
 const MARGIN_DEG = 0.25;

@@ -2,7 +2,7 @@ import type { BoundingBox } from '../../domain/geo';
 import type { CoastlineSheet } from '../../domain/routing';
 import { WORLD_FILES } from './dataFiles';
 import { decodeSheet, encodedSheetSchema, type EncodedSheet } from './encodedSheet';
-import { getOrCreate } from './getOrCreate';
+import { getOrCreate } from '../../domain/collections';
 
 /** `overview` suits zoom levels below 4.5, `coarse` those below 7.5, and `fine` the rest. */
 export type WorldDetail = keyof typeof WORLD_FILES;

@@ -1,5 +1,5 @@
 import { MAX_WAYPOINT_NAME_LENGTH } from '../../domain/voyage';
-import { getOrCreate } from '../coastline/getOrCreate';
+import { getOrCreate } from '../../domain/collections';
 import { coordinateSchema } from '../coordinateSchema';
 import { GAZETTEER_FILES } from './gazetteerFiles';
 

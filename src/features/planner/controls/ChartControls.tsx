@@ -5,20 +5,18 @@ import Sailboat from 'lucide-react-native/icons/sailboat';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ChartRose } from '../../../chart/ChartRose';
 import type { Rect } from '../../../domain/geo';
-import { CHART_THEMES } from '../../../render/chartThemes';
 import { useUndoAvailability } from '../../../store/hooks';
-import { CompassRose } from '../../../ui/compassRose/CompassRose';
-import { useTheme } from '../../../ui/theme';
 import type { Anchor } from '../../../ui/Touchable';
 import type { ChartSource } from '../chart/useChartSource';
 import { useCommands } from '../editing/CommandsProvider';
 import type { ControlLayout } from '../layout/controlLayout';
 import { usePlannerState, type SearchPurpose } from '../state/plannerState';
 import { CameraControls } from './CameraControls';
-import { ChartLegend } from './ChartLegend';
 import { createFrameStyle, FloatingSurface } from './FloatingSurface';
+import { PlannerLegend } from './PlannerLegend';
 import { ToolbarButton } from './ToolbarButton';
 
 type ToolbarProps = { frame: Rect; isLabelShown: boolean };
@@ -78,30 +76,22 @@ function HistoryToolbar({ frame }: { frame: Rect }) {
   );
 }
 
-function ChartRose({ frame }: { frame: Rect }) {
-  const { scheme } = useTheme();
-  return (
-    <View
-      style={[
-        createFrameStyle(frame),
-        { alignItems: 'center', opacity: scheme === 'dark' ? 0.8 : 0.58, pointerEvents: 'none' },
-      ]}
-    >
-      <CompassRose radius={28} color={CHART_THEMES[scheme].waterLabel} />
-    </View>
-  );
-}
-
 export function ChartControls({ source, controlLayout }: { source: ChartSource; controlLayout: ControlLayout }) {
   const { arrangement, frames } = controlLayout;
   return (
     <>
-      {frames.rose && source.shownLayer === 'chart' && <ChartRose frame={frames.rose} />}
+      {frames.rose && source.shownLayer === 'chart' && (
+        <View style={[createFrameStyle(frames.rose), styles.rose]}>
+          <ChartRose />
+        </View>
+      )}
       <NavigationToolbar frame={frames.navigation} isLabelShown={arrangement !== 'phone'} />
       <SearchToolbar frame={frames.search} isLabelShown={arrangement === 'tabletLandscape'} />
       <HistoryToolbar frame={frames.history} />
       <CameraControls frame={frames.camera} isCompact={arrangement === 'phone'} />
-      <ChartLegend frame={frames.legend} source={source} />
+      <PlannerLegend frame={frames.legend} source={source} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ rose: { alignItems: 'center', pointerEvents: 'none' } });

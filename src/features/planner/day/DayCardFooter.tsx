@@ -12,6 +12,9 @@ import { Touchable, type Anchor } from '../../../ui/Touchable';
 import { useCommands } from '../editing/CommandsProvider';
 import { DAY_CARD_PADDING, DAY_GUTTER_WIDTH } from './dayMetrics';
 
+/** Beside a longer note the two buttons are stacked, to leave it more width. */
+const MAX_SHORT_NOTE_LENGTH = 70;
+
 type DayCardFooterProps = { dayId: string; dayNumber: number; note: string };
 
 /** The day's note, the button that adds a waypoint without the chart, and the day menu. */
@@ -43,20 +46,22 @@ export const DayCardFooter = memo(function DayCardFooter({ dayId, dayNumber, not
           {note || 'Add a note'}
         </Text>
       </Touchable>
-      <IconButton
-        icon={MapPinPlus}
-        accessibilityLabel="Add waypoint"
-        variant="plain"
-        color="textSecondary"
-        onPress={(anchor) => commands.startActivity({ kind: 'search', purpose: { kind: 'add' }, anchor })}
-      />
-      <IconButton
-        icon={Ellipsis}
-        accessibilityLabel="Day menu"
-        variant="plain"
-        color="textSecondary"
-        onPress={openDayMenu}
-      />
+      <View style={note.length <= MAX_SHORT_NOTE_LENGTH && styles.buttonRow}>
+        <IconButton
+          icon={MapPinPlus}
+          accessibilityLabel="Add waypoint"
+          variant="plain"
+          color="textSecondary"
+          onPress={(anchor) => commands.startActivity({ kind: 'search', purpose: { kind: 'add' }, anchor })}
+        />
+        <IconButton
+          icon={Ellipsis}
+          accessibilityLabel="Day menu"
+          variant="plain"
+          color="textSecondary"
+          onPress={openDayMenu}
+        />
+      </View>
     </View>
   );
 });
@@ -65,5 +70,6 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'flex-start' },
   note: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingLeft: DAY_CARD_PADDING, paddingVertical: spacing.md },
   gutter: { width: DAY_GUTTER_WIDTH, alignItems: 'center' },
+  buttonRow: { flexDirection: 'row' },
   noteText: { flex: 1 },
 });

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
-import type { Region } from '../../../catalog';
+import { prepareSearch, type Region } from '../../../catalog';
 import type { Rect } from '../../../domain/geo';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { spacing } from '../../../ui/theme';
@@ -25,6 +25,8 @@ export function SearchSheet({ purpose, anchor }: { purpose: SearchPurpose; ancho
   const [sheetFrame, setSheetFrame] = useState<Rect>();
   const [query, setQuery] = useState('');
   const outcome = runSearch(query, cameraController.getVisibleCenter());
+
+  useEffect(() => prepareSearch(), []);
 
   function uncoverChart() {
     if (detent.getValue() === 'full') detent.setValue('half');

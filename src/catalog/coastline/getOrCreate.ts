@@ -1,6 +1,0 @@
-/** Returns the value of `key` in `cache`, after storing the result of `createValue` if there is none. */
-export function getOrCreate<Key, Value>(cache: Map<Key, Value>, key: Key, createValue: () => Value): Value {
-  const value = cache.get(key) ?? createValue();
-  cache.set(key, value);
-  return value;
-}
