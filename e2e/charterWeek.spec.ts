@@ -74,10 +74,13 @@ test('a new user plans, revises and shares a week from Split', async ({ page }) 
 
   await test.step('share a day with no connection', async () => {
     await getButton(page, 'Share').click();
-    await page.getByRole('radio', { name: /^Day 2/ }).click();
+    await getButton(page, 'Export').waitFor();
+    // A narrow window keeps each group of options behind a tab.
+    for (const tab of await page.getByRole('tab', { name: 'Show' }).all()) await tab.click();
+    await page.getByRole('radio', { name: 'One day' }).click();
     const png = await readDownload(page, () => getButton(page, 'Export').click());
     expect(png.subarray(1, 4).toString()).toBe('PNG');
-    await getButton(page, /^(Back to|Close)/).click();
+    await getButton(page, 'Close').click();
   });
 
   await test.step('export GPX', async () => {

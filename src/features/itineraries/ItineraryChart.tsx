@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChartViewHandle } from '../../chart/ChartViewProps';
 import { buildChartScene } from '../../chart/scene/buildChartScene';
-import { createInsetRect, fitCamera, type Insets } from '../../domain/geo';
+import { createInsetRect, fitCamera, type Insets, type Size } from '../../domain/geo';
 import { listRouteCoordinates, type DayRoute, type VoyageRoute } from '../../domain/voyage';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../store/hooks';

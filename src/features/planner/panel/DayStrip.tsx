@@ -1,6 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, View } from 'react-native';
 import { DayBadge } from '../../../ui/DayBadge';
 import { useDisplaySettings } from '../../../ui/displaySettings';
 import { createStyles, radii, sizes, spacing } from '../../../ui/theme';

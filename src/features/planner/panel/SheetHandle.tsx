@@ -1,4 +1,5 @@
-import { Pressable } from 'react-native';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Grabber } from '../../../ui/sheet/Grabber';
 import { useObservable } from '../../../ui/useObservable';
 import { DETENTS, usePlannerState, type Detent } from '../state/plannerState';
@@ -10,25 +11,33 @@ const DETENT_DESCRIPTIONS: Record<Detent, string> = {
 };
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const HIT_SLOP = { top: 20, bottom: 8 };
+/** A touch that moves farther is a drag of the sheet. */
+const MAX_TAP_DISTANCE = 10;
 
 /** A tap raises the sheet by one detent, and collapses it from full height. */
 export function SheetHandle() {
   const state = usePlannerState();
   const detent = useObservable(state.detent);
   const findNeighbor = (indexOffset: number) => DETENTS[DETENTS.indexOf(detent) + indexOffset];
+  const tapGesture = Gesture.Tap()
+    .maxDistance(MAX_TAP_DISTANCE)
+    .runOnJS(true)
+    .onStart(() => state.detent.setValue(findNeighbor(1) ?? 'collapsed'));
   return (
-    <Pressable
-      accessibilityRole="adjustable"
-      accessibilityLabel="Voyage panel"
-      aria-valuetext={DETENT_DESCRIPTIONS[detent]}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        state.detent.setValue(findNeighbor(nativeEvent.actionName === 'increment' ? 1 : -1) ?? detent)
-      }
-      hitSlop={HIT_SLOP}
-      onPress={() => state.detent.setValue(findNeighbor(1) ?? 'collapsed')}
-    >
-      <Grabber />
-    </Pressable>
+    <GestureDetector gesture={tapGesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityLabel="Voyage panel"
+        aria-valuetext={DETENT_DESCRIPTIONS[detent]}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          state.detent.setValue(findNeighbor(nativeEvent.actionName === 'increment' ? 1 : -1) ?? detent)
+        }
+        hitSlop={HIT_SLOP}
+      >
+        <Grabber />
+      </View>
+    </GestureDetector>
   );
 }
