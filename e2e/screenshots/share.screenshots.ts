@@ -4,7 +4,7 @@ import { buildVirginIslandsWeek } from '../../test/support/voyageBuilders';
 import { openPreview } from '../support/preview';
 import { captureScreenshot, test } from './capture';
 
-/** A narrow window shows one control at a time, behind tabs. */
+/** A portrait window shows one control at a time, behind tabs. */
 async function revealControl(page: Page, title: string): Promise<void> {
   const tab = page.getByRole('tab', { name: title });
   if (await tab.isVisible()) await tab.click();

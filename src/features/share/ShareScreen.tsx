@@ -7,18 +7,16 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ToastOutlet } from '../../ui/toast/ToastOutlet';
-import { useLayout } from '../../ui/useLayout';
 import { SidePanelLayout } from './SidePanelLayout';
 import { TrayLayout } from './TrayLayout';
 import { useCardEditor } from './useCardEditor';
 
 function CardEditorScreen({ voyage }: { voyage: Voyage }) {
   const editor = useCardEditor(voyage);
-  const { isWide } = useLayout();
   const { width, height } = useWindowDimensions();
   return (
     <>
-      {isWide || width > height ? <SidePanelLayout editor={editor} /> : <TrayLayout editor={editor} />}
+      {width > height ? <SidePanelLayout editor={editor} /> : <TrayLayout editor={editor} />}
       <ToastOutlet />
     </>
   );

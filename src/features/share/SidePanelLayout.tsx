@@ -18,11 +18,11 @@ const LARGE_TEXT_PANEL_WIDTH = 460;
 const PANEL_PADDING = 20;
 const MIN_TALL_WINDOW_HEIGHT = 500;
 
-/** The preview beside a panel of every control, for an iPad and for an iPhone in landscape. */
+/** The preview beside a panel of every control, for a landscape window. */
 export function SidePanelLayout({ editor }: { editor: CardEditor }) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const { isTextLarge } = useLayout();
   const { isExporting, exportCard } = useCardExport(editor);
   const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
@@ -34,7 +34,7 @@ export function SidePanelLayout({ editor }: { editor: CardEditor }) {
   };
   return (
     <View style={[styles.screen, padding]}>
-      <View style={[styles.stage, width > height && styles.landscapeStage]}>
+      <View style={styles.stage}>
         <View style={styles.close}>
           <CloseButton />
         </View>
@@ -82,8 +82,7 @@ export function SidePanelLayout({ editor }: { editor: CardEditor }) {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, flexDirection: 'row', gap: spacing.lg, backgroundColor: colors.background },
-  stage: { flex: 1 },
-  landscapeStage: { flexDirection: 'row', gap: spacing.sm },
+  stage: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   close: { alignSelf: 'flex-start' },
   preview: { flex: 1, gap: spacing.md },
   tallPreview: { paddingVertical: spacing.sm },

@@ -12,7 +12,7 @@ import { LandWarning } from './LandWarning';
 import type { CardEditor } from './useCardEditor';
 import { useCardExport } from './useCardExport';
 
-/** The preview above a tray that shows one control at a time, for a narrow window. */
+/** The preview above a tray that shows one control at a time, for a portrait window. */
 export function TrayLayout({ editor }: { editor: CardEditor }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();

@@ -32,6 +32,7 @@ function clipToHalfPlane(
   side: 1 | -1,
 ): Coordinate[] {
   const isInside = (vertex: Coordinate) => (vertex[axis] - limit) * side >= 0;
+  if (ring.every(isInside)) return [...ring];
   const clippedRing: Coordinate[] = [];
   ring.forEach((to, index) => {
     const from = ring.at(index - 1) ?? to;

@@ -24,9 +24,9 @@ export type LandStyle = {
 
 const OUTLINE_DETAIL: LandDetail = { tolerance: 0.4, minRingSize: MIN_DRAWN_RING_SIZE };
 const SHADE_DETAIL: LandDetail = { tolerance: 2, minRingSize: 8 };
-const MAX_SHADED_CROWDING = 1.8;
+const MAX_SHADED_CROWDING = 1.6;
 const CORNER_RADIUS = 4;
-const MAX_ROUNDED_CROWDING = 2.2;
+const MAX_ROUNDED_CROWDING = 1.9;
 const COAST_WIDTH = 0.8;
 const THUMBNAIL_COAST_WIDTH = 0.55;
 const SHADOW_OFFSET = { x: 0.7, y: 0.9 };

@@ -1,6 +1,6 @@
 import { Skia, TileMode, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
 import { getWorldSize, type Viewport } from '../../domain/geo';
-import type { ChartTheme } from '../chartThemes';
+import { getSeaColor, type ChartTheme } from '../chartThemes';
 import { blendColors, withPaint, type PaintOptions } from '../paint';
 import { createPath, tracePolyline } from '../pathCommands';
 import type { LandStyle } from './drawLand';
@@ -11,18 +11,19 @@ type WaterLine = LandDetail & { offset: number; opacity: number; maxCrowding: nu
 
 const WATER_LINES: WaterLine[] = [
   { offset: 13.5, opacity: 0.16, tolerance: 1.8, minRingSize: 10, maxCrowding: 1.3 },
-  { offset: 9.8, opacity: 0.3, tolerance: 1.5, minRingSize: 8, maxCrowding: 1.4 },
-  { offset: 6.7, opacity: 0.48, tolerance: 1.2, minRingSize: 6, maxCrowding: 1.6 },
-  { offset: 4.1, opacity: 0.72, tolerance: 0.9, minRingSize: 4, maxCrowding: 2 },
-  { offset: 2, opacity: 1, tolerance: 0.6, minRingSize: MIN_DRAWN_RING_SIZE, maxCrowding: 2.8 },
+  { offset: 9.8, opacity: 0.3, tolerance: 1.5, minRingSize: 8, maxCrowding: 1.35 },
+  { offset: 6.7, opacity: 0.48, tolerance: 1.2, minRingSize: 6, maxCrowding: 1.45 },
+  { offset: 4.1, opacity: 0.72, tolerance: 0.9, minRingSize: 4, maxCrowding: 1.65 },
+  { offset: 2, opacity: 1, tolerance: 0.6, minRingSize: MIN_DRAWN_RING_SIZE, maxCrowding: 2.1 },
 ];
 const COMPACT_WATER_LINES: WaterLine[] = [
-  { offset: 7, opacity: 0.25, tolerance: 1.2, minRingSize: 6, maxCrowding: 1.7 },
-  { offset: 4.2, opacity: 0.5, tolerance: 0.9, minRingSize: 4, maxCrowding: 2.1 },
+  { offset: 7, opacity: 0.25, tolerance: 1.2, minRingSize: 6, maxCrowding: 1.5 },
+  { offset: 4.2, opacity: 0.5, tolerance: 0.9, minRingSize: 4, maxCrowding: 1.9 },
   { offset: 2, opacity: 0.85, tolerance: 0.6, minRingSize: MIN_DRAWN_RING_SIZE, maxCrowding: 2.8 },
 ];
 const MAX_COMPACT_POINTS_PER_DEGREE = 900;
 const WATER_LINE_WIDTH = 0.55;
+const GRADIENT_BAND_HEIGHT = 1;
 
 type SeaPaintOptions = PaintOptions & { theme: ChartTheme; viewport: Viewport; lineOpacity: number };
 
@@ -37,9 +38,15 @@ function withSeaPaint({ theme, viewport, lineOpacity, ...options }: SeaPaintOpti
   shader.dispose();
 }
 
-export function drawSea(canvas: SkCanvas, viewport: Viewport, theme: ChartTheme): void {
-  const rect = { x: 0, y: 0, width: viewport.width, height: viewport.height };
-  withSeaPaint({ theme, viewport, lineOpacity: 0, isAntialiased: false }, (paint) => canvas.drawRect(rect, paint));
+/** Draws a gradient as solid bands, which is many times faster than a shader over the whole viewport. */
+export function drawSea(canvas: SkCanvas, { width, height }: Viewport, theme: ChartTheme): void {
+  const bandHeight = theme.seaBottom ? GRADIENT_BAND_HEIGHT : height;
+  withPaint({ isAntialiased: false }, (paint) => {
+    for (let y = 0; y < height; y += bandHeight) {
+      paint.setColor(Skia.Color(getSeaColor(theme, (y + bandHeight / 2) / height)));
+      canvas.drawRect({ x: 0, y, width, height: bandHeight }, paint);
+    }
+  });
 }
 
 /** Draws each line as a wide stroke along the coast, covered by a slightly narrower stroke of sea. */

@@ -42,6 +42,7 @@ export function loadSheetRings(bbox: BoundingBox, zoom: number, hasWorldCoastlin
   const regionRings = regions
     .filter((region) => areBoxesOverlapping(bbox, getCoastlineBbox(region)))
     .map((region) => getSheetRings(loadRegionCoastline(region.id), regions.indexOf(region)));
-  const worldSheets = hasWorldCoastline ? loadWorldCoastline(bbox, selectWorldDetail(zoom)) : [];
+  const isWithinRegions = subtractBoxes(bbox, REGION_BOXES.slice(0, regions.length)).length === 0;
+  const worldSheets = hasWorldCoastline && !isWithinRegions ? loadWorldCoastline(bbox, selectWorldDetail(zoom)) : [];
   return [...regionRings, ...worldSheets.map((sheet) => getSheetRings(sheet, regions.length))];
 }

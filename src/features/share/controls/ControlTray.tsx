@@ -11,6 +11,7 @@ import { CARD_CONTROLS } from './cardControls';
 
 /** The height of the tallest control, so that the preview keeps its size from tab to tab. */
 const CONTROL_AREA_HEIGHT = 152;
+const MAX_TRAY_WIDTH = 560;
 
 function TabBar({ selectedTitle, onSelect }: { selectedTitle: string; onSelect: (title: string) => void }) {
   const styles = useStyles();
@@ -69,6 +70,9 @@ export function ControlTray({ editor }: { editor: CardEditor }) {
 const useStyles = createStyles((colors) => ({
   tray: {
     flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_TRAY_WIDTH,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderCurve: 'continuous',
