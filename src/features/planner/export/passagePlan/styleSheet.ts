@@ -31,8 +31,8 @@ const PAGE_RULES = `
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body {
-    width: ${PAGE_SIZE.width}pt; color: ${colors.textPrimary}; overflow-wrap: anywhere;
-    font-family: ${SANS_SERIF}; font-variant-numeric: lining-nums;
+    width: ${PAGE_SIZE.width}pt; color: ${colors.textPrimary}; background: ${colors.surfaceRaised};
+    font-family: ${SANS_SERIF}; font-variant-numeric: lining-nums; overflow-wrap: anywhere;
   }
   .page { position: relative; min-height: ${PAGE_SIZE.height}pt; padding: ${PAGE_MARGIN}pt; }
   .page + .page { page-break-before: always; }
