@@ -25,10 +25,20 @@ async function renderBuiltInChart(props: Partial<BuiltInChartProps> = {}, enviro
   return chart;
 }
 
+function captureCanvas(pixelRatio: number) {
+  const picture = screen.UNSAFE_getByType(Picture).props.picture.get();
+  return renderImage(CHART_SIZE, pixelRatio, (canvas) => canvas.drawPicture(picture));
+}
+
+/** Looks for two adjacent pixels of the lettering's ink, which no antialiased coast produces. */
+function hasIslandLettering(): boolean {
+  const inkPixel = `${CHART_THEMES.light.landLabel.slice(1)}FF`;
+  return Buffer.from(captureCanvas(3).readPixels() as Uint8Array).includes(inkPixel.repeat(2), 0, 'hex');
+}
+
 /** Returns the distinct colours of the 40 pixels to the right of the centre of the canvas. */
 function listCenterColors(): string[] {
-  const picture = screen.UNSAFE_getByType(Picture).props.picture.get();
-  const image = renderImage(CHART_SIZE, 1, (canvas) => canvas.drawPicture(picture));
+  const image = captureCanvas(1);
   const colors = Array.from({ length: 40 }, (_, index) => readPixelColor(image, { ...CENTER, x: CENTER.x + index }));
   return [...new Set(colors)];
 }
@@ -89,6 +99,20 @@ describe('drawing', () => {
   });
 });
 
+describe('lettering', () => {
+  it('names the islands in view', async () => {
+    await renderBuiltInChart({ initialCamera: TORTOLA_CAMERA });
+    expect(hasIslandLettering()).toBe(true);
+  });
+
+  it('removes covered names before the next layout', async () => {
+    const chart = await renderBuiltInChart({ initialCamera: TORTOLA_CAMERA });
+    chart.updateProps({ controlRects: [{ x: 0, y: 0, ...CHART_SIZE }] });
+    await advanceTime(80);
+    expect(hasIslandLettering()).toBe(false);
+  });
+});
+
 describe('camera', () => {
   const destination = { lat: 31, lon: -41, zoom: 9 };
 
@@ -134,6 +158,13 @@ describe('pins', () => {
     const chart = await renderBuiltInChart({ scene: buildScene([[west, east], []], options) });
     const scene = buildScene([[west, east], [getCoordinateAt(300, 400)]], options);
     expect(listRenderedPinNumbers(() => chart.updateProps({ scene, onPress: jest.fn() }))).toEqual([3]);
+  });
+
+  it('renumbers the pins of later days when a waypoint is added', async () => {
+    const chart = await renderBuiltInChart({ scene: buildScene([[west], [east]]) });
+    chart.updateProps({ scene: buildScene([[west, getCoordinateAt(300, 400)], [east]]) });
+    await advanceTime(50);
+    expect(getPinTransform(3)).toMatchObject(matchNumbers({ translateX: 540, translateY: 240 }));
   });
 
   it.each([

@@ -1,7 +1,8 @@
-import { Canvas, Picture, type SkPicture } from '@shopify/react-native-skia';
-import { memo, useState } from 'react';
+import { Canvas, Picture, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 import type { ChartCamera } from '../camera/useChartCamera';
 import type { PinPosition } from '../gestures/pinTargets';
 import type { ChartSource } from '../tiles/renderChartTile';
@@ -22,6 +23,18 @@ type ChartCanvasProps = {
   draggedPin: SharedValue<PinPosition | null>;
 };
 
+function drawNothing(): void {
+  'worklet';
+}
+
+function replaceFrame(picture: SharedValue<SkPicture>, draw: (canvas: SkCanvas) => void): void {
+  'worklet';
+  const previousPicture = picture.get();
+  picture.set(recordPicture(draw));
+  // A picture keeps its tile images in memory until it is disposed.
+  setTimeout(() => previousPicture.dispose(), PICTURE_DISPOSAL_DELAY_MS);
+}
+
 /** Draws everything below the pins and labels. Its content arrives in shared values, so an edit does not render it. */
 export const ChartCanvas = memo(function ChartCanvas({
   camera,
@@ -35,7 +48,7 @@ export const ChartCanvas = memo(function ChartCanvas({
   const seaColor = source.theme.sea;
   const plainLand = usePlainLand(viewport, source);
   const tiles = useChartTiles(camera, source);
-  const [emptyPicture] = useState(() => recordPicture(() => undefined));
+  const [emptyPicture] = useState(() => recordPicture(drawNothing));
   const picture = useSharedValue<SkPicture>(emptyPicture);
 
   useAnimatedReaction(
@@ -47,13 +60,9 @@ export const ChartCanvas = memo(function ChartCanvas({
       routeLines: routeLines.get(),
       draggedPin: draggedPin.get(),
     }),
-    (content) => {
-      const previousPicture = picture.get();
-      picture.set(recordPicture((canvas) => drawFrame(canvas, { ...content, pixelRatio, seaColor })));
-      // A picture keeps its tile images in memory until it is disposed.
-      setTimeout(() => previousPicture.dispose(), PICTURE_DISPOSAL_DELAY_MS);
-    },
+    (content) => replaceFrame(picture, (canvas) => drawFrame(canvas, { ...content, pixelRatio, seaColor })),
   );
+  useEffect(() => () => scheduleOnUI(replaceFrame, picture, drawNothing), [picture]);
 
   return (
     <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">

@@ -43,14 +43,19 @@ export function useLettering(layout: LabelLayout, source: ChartSource): SharedVa
     replacePicture({ picture: recordPicture((canvas) => drawLettering(canvas, placeLabels, style)), viewport });
   });
 
-  // Until the next layout, removes the names that an edit has covered.
-  useEffect(() => {
+  const removeCoveredLabels = useStableCallback(() => {
     const { placeLabels, viewport } = shownRef.current;
     if (!isSameView(viewport, layout.space.viewport)) return;
     const isClear = ({ rect }: PlaceLabel) =>
       !layout.space.occupiedRects.some((other) => areRectsOverlapping(rect, other));
     if (!placeLabels.every(isClear)) showPlaceLabels(placeLabels.filter(isClear), viewport);
-  }, [layout, showPlaceLabels]);
+  });
+
+  // A name that an edit has covered goes at once, without waiting for the next layout.
+  useEffect(() => {
+    const timeoutId = setTimeout(removeCoveredLabels, 0);
+    return () => clearTimeout(timeoutId);
+  }, [layout, removeCoveredLabels]);
 
   useEffect(() => {
     let isCurrent = true;

@@ -52,7 +52,7 @@ export function usePlainLand(viewport: DerivedValue<Viewport>, source: ChartSour
   });
 
   useEffect(() => {
-    timeoutIdRef.current = setTimeout(updatePicture, UPDATE_INTERVAL_MS);
+    timeoutIdRef.current = setTimeout(updatePicture, 0);
     return () => clearTimeout(timeoutIdRef.current);
   }, [source, updatePicture]);
   useAnimatedReaction(

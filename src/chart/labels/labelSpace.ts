@@ -64,7 +64,9 @@ export function reserveBestCandidate<Candidate extends LabelCandidate>(
   for (const candidate of candidates) {
     if (bestCost === 0) break;
     if (!isRectFree(candidate.rect, space) || !isRectAllowed(candidate.rect)) continue;
-    const cost = calculateRouteCost(candidate, space) + calculateLandCost(candidate, space);
+    const routeCost = calculateRouteCost(candidate, space);
+    if (routeCost >= bestCost) continue;
+    const cost = routeCost + calculateLandCost(candidate, space);
     if (cost >= bestCost) continue;
     bestCandidate = candidate;
     bestCost = cost;

@@ -5,6 +5,7 @@ import { convertCoordinateToScreen, type Viewport } from '../../domain/geo';
 import { sizes } from '../../ui/theme';
 import type { PinPosition } from '../gestures/pinTargets';
 import { PinView } from '../pins/PinView';
+import { useDeferredPinNumbers } from '../pins/useDeferredPinNumbers';
 import type { ScenePin } from '../scene/buildChartScene';
 import { usePinTransition } from './usePinTransition';
 
@@ -34,7 +35,7 @@ const AnimatedPin = memo(function AnimatedPin(props: ScenePin & SharedPinProps &
 /** `pins` is ordered bottom first. */
 export function PinLayer({ pins, ...sharedProps }: SharedPinProps & { pins: readonly ScenePin[] }) {
   const [initialIds] = useState(() => new Set(pins.map((pin) => pin.waypointId)));
-  return pins.map((pin) => (
+  return useDeferredPinNumbers(pins).map((pin) => (
     <AnimatedPin key={pin.waypointId} {...pin} {...sharedProps} isNew={!initialIds.has(pin.waypointId)} />
   ));
 }

@@ -4,6 +4,7 @@ import MapView, { type MapViewProps } from 'react-native-maps';
 import type { OnlineMapProps } from '../../chart/ChartViewProps';
 import type { ChartLabel } from '../../chart/labels/ChartLabel';
 import { useLabelLayout } from '../../chart/labels/useLabelLayout';
+import { useDeferredPinNumbers } from '../../chart/pins/useDeferredPinNumbers';
 import type { ScenePin } from '../../chart/scene/buildChartScene';
 import { pickCoordinate, type Coordinate } from '../../domain/geo';
 import { sizes, spacing, useTheme } from '../../ui/theme';
@@ -21,6 +22,8 @@ const FIXED_MAP_PROPS: MapViewProps = {
   rotateEnabled: false,
   pitchEnabled: false,
   showsCompass: false,
+  // In metres. An omitted bound would reach MapKit as 0.
+  cameraZoomRange: { minCenterCoordinateDistance: 200, maxCenterCoordinateDistance: 60_000_000 },
   pointsOfInterestFilter: ['marina', 'beach'],
 };
 
@@ -35,6 +38,7 @@ export function AppleMap(props: OnlineMapProps) {
     props,
   );
   const { labels, space } = useLabelLayout(props, settledCamera);
+  const pins = useDeferredPinNumbers(scene.pins);
   const { recordMarkerTouch, handleMapPress } = useMapPress(space.viewport, onPress);
 
   const pinHandlers = {
@@ -76,7 +80,7 @@ export function AppleMap(props: OnlineMapProps) {
         {labels.map((label) => (
           <LabelMarker key={label.id} {...label} onPress={handleLabelPress} />
         ))}
-        {scene.pins.map((pin) => (
+        {pins.map((pin) => (
           <PinMarker key={pin.waypointId} {...pin} {...pinHandlers} fontScale={space.fontScale} />
         ))}
       </MapView>

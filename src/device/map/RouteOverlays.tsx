@@ -41,9 +41,9 @@ function getOverlayKey({ toWaypointId, dayNumber, emphasis, path }: SceneLeg, sc
   return JSON.stringify([toWaypointId, dayNumber, emphasis, scheme, path]);
 }
 
-export function RouteOverlays({ legs }: { legs: readonly SceneLeg[] }) {
+export const RouteOverlays = memo(function RouteOverlays({ legs }: { legs: readonly SceneLeg[] }) {
   const { scheme } = useTheme();
   return sortLegsBottomToTop(legs).map((leg) => (
     <StaticLegOverlay key={getOverlayKey(leg, scheme)} leg={leg} scheme={scheme} />
   ));
-}
+});
