@@ -73,6 +73,12 @@ describe('importing', () => {
     await pickFile({ text: buildGpx(...elements) });
     expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
   });
+
+  it('repeats a notice in the planner', async () => {
+    await pickFile({ text: buildGpx(buildRouteElement('Track', buildWavyPath(SPLIT, HVAR, 183))) });
+    await pressButton('Import 1 route');
+    expect(screen.getByRole('alert', { name: '183 points simplified to 100' })).toBeOnTheScreen();
+  });
 });
 
 describe('a file that cannot be imported', () => {
