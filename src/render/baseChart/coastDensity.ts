@@ -5,7 +5,8 @@ import type { WorldRing } from './worldRing';
 export type GetDensity = (worldPoint: Point) => number;
 
 const CELL_SIZE = 80;
-const COUNTED_TOLERANCE = 0.5;
+/** About that of the water-lines, which take most of the drawing time. */
+const COUNTED_TOLERANCE = 1.2;
 const ZOOM_STEP = 0.5;
 
 const densityCache = new WeakMap<readonly WorldRing[], Map<number, GetDensity>>();

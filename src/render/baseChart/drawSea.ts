@@ -12,9 +12,9 @@ type WaterLine = LandDetail & { offset: number; opacity: number; maxCrowding: nu
 const WATER_LINES: WaterLine[] = [
   { offset: 13.5, opacity: 0.16, tolerance: 1.8, minRingSize: 10, maxCrowding: 1.3 },
   { offset: 9.8, opacity: 0.3, tolerance: 1.5, minRingSize: 8, maxCrowding: 1.35 },
-  { offset: 6.7, opacity: 0.48, tolerance: 1.2, minRingSize: 6, maxCrowding: 1.45 },
-  { offset: 4.1, opacity: 0.72, tolerance: 0.9, minRingSize: 4, maxCrowding: 1.65 },
-  { offset: 2, opacity: 1, tolerance: 0.6, minRingSize: MIN_DRAWN_RING_SIZE, maxCrowding: 2.1 },
+  { offset: 6.7, opacity: 0.48, tolerance: 1.2, minRingSize: 6, maxCrowding: 1.55 },
+  { offset: 4.1, opacity: 0.72, tolerance: 0.9, minRingSize: 4, maxCrowding: 1.9 },
+  { offset: 2, opacity: 1, tolerance: 0.6, minRingSize: MIN_DRAWN_RING_SIZE, maxCrowding: 2.8 },
 ];
 const COMPACT_WATER_LINES: WaterLine[] = [
   { offset: 7, opacity: 0.25, tolerance: 1.2, minRingSize: 6, maxCrowding: 1.5 },

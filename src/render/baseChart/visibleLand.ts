@@ -31,7 +31,7 @@ export type ScreenRing = { size: number; vertices: ScreenVertex[] };
 const CULL_MARGIN = 15;
 const MAX_TOLERANCE = 2;
 /** Drawing time is proportional to the vertex count, so a coast that is denser than this gets less detail. */
-const ORDINARY_DENSITIES = { liveTile: 580, stillImage: 1300 };
+const ORDINARY_DENSITIES = { liveTile: 270, stillImage: 700 };
 export const MIN_DRAWN_RING_SIZE = 2.5;
 
 /** Of three consecutive vertices beyond one side, the middle one is redundant unless a tolerance keeps it alone. */

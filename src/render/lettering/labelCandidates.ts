@@ -48,7 +48,8 @@ function* listOnLandLabels(name: string, point: Point, land: Mask, fonts: Font[]
       const size = estimateTextSize(lines, font);
       for (const center of centers) {
         const rect = createCenteredRect(center, size);
-        if (isRectCovered(land, rect)) yield { name, kind: 'island', lines, font, rect, isOnLand: true };
+        const paddedRect = createCenteredRect(center, { ...size, width: size.width + COAST_CLEARANCE });
+        if (isRectCovered(land, paddedRect)) yield { name, kind: 'island', lines, font, rect, isOnLand: true };
       }
     }
   }
