@@ -17,6 +17,7 @@ import { useLabelLayout } from './labels/useLabelLayout';
 import { LabelLayer } from './markers/LabelLayer';
 import { PinLayer } from './markers/PinLayer';
 import { sortPinsBottomToTop } from './pins/pinMetrics';
+import { useActiveDraggedPin } from './pins/useActiveDraggedPin';
 import type { ChartSource } from './tiles/renderChartTile';
 
 function useChartSource({ isOnline, loadRasterTile }: BuiltInChartProps): ChartSource {
@@ -29,7 +30,8 @@ function useChartSource({ isOnline, loadRasterTile }: BuiltInChartProps): ChartS
 }
 
 /** The built-in engraved chart. To the screen reader it is one image, because the panel offers every edit. */
-export function CoastlineChart(props: BuiltInChartProps) {
+export function CoastlineChart(parentProps: BuiltInChartProps) {
+  const props = useActiveDraggedPin(parentProps);
   const { ref, scene, size, initialCamera, isReadOnly = false, onCameraSettle } = props;
   const [settledCamera, setSettledCamera] = useState(initialCamera);
   const handleCameraSettle = useStableCallback((nextCamera: Camera) => {

@@ -71,6 +71,10 @@ describe('leg labels', () => {
     expect(listLegLabels(scene)).toEqual([]);
   });
 
+  it('drops the label of a leg that its pins hide', () => {
+    expect(listLegLabels(buildScene([[getCoordinateAt(300, 200), getCoordinateAt(305, 200)]]))).toEqual([]);
+  });
+
   it('gives another day one pennant', () => {
     const day = [getCoordinateAt(100, 100), getCoordinateAt(500, 100), getCoordinateAt(500, 400)];
     const labels = listLegLabels(buildScene([day, []], { selectedDayNumber: 2 }));

@@ -7,6 +7,8 @@ import { estimateTextWidth, LEG_LABEL_METRICS } from './labelMetrics';
 import { reserveBestCandidate, type LabelSpace } from './labelSpace';
 import { listCandidatesBesideLine, listCandidatesOnLine } from './legLabelCandidates';
 
+/** In screen points. A shorter line is hidden under its pins. */
+const MIN_SELECTED_LEG_LENGTH = 16;
 /** In screen points. A shorter line has a label only on the selected day. */
 const MIN_OTHER_LEG_LENGTH = 110;
 /** On a narrower chart, another day's label is centred on its leg or dropped. */
@@ -39,7 +41,7 @@ function listLabelLines(leg: SceneLeg, segments: Segment[]): Segment[][] {
 function placeLegLabel(leg: SceneLeg, pennantDayNumber: number | null, space: LabelSpace): LegLabel | null {
   const isSelected = leg.emphasis === 'selected';
   const segments = space.routeSegments.filter((segment) => segment.leg === leg);
-  const minLength = isSelected ? 0 : MIN_OTHER_LEG_LENGTH;
+  const minLength = isSelected ? MIN_SELECTED_LEG_LENGTH : MIN_OTHER_LEG_LENGTH;
   const lines = listLabelLines(leg, segments).filter((line) => sumBy(line, measureSegment) > minLength);
   if (lines.length === 0) return null;
 

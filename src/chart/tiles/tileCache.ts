@@ -16,7 +16,7 @@ const PREFETCH_PADDING = 64;
 const RETAIN_PADDING = 192;
 const ZOOM_DEBOUNCE_MS = 100;
 /** The pause between two tiles, in which input events are handled. */
-const TILE_INTERVAL_MS = 1;
+export const TILE_INTERVAL_MS = 1;
 
 const getTileKey = ({ z, x, y }: TileId) => `${z}/${x}/${y}`;
 

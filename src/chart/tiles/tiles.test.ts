@@ -1,6 +1,7 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { OPEN_SEA_VIEWPORT } from '../../../test/support/chartScenes';
 import { readPixelColor } from '../../../test/support/readPixelColor';
+import { drawBaseChart } from '../../render/baseChart/drawBaseChart';
 import { CHART_THEMES } from '../../render/chartThemes';
 import { withPaint } from '../../render/paint';
 import type { RasterTileLoader, TileId } from '../../render/RasterTile';
@@ -8,6 +9,9 @@ import { renderImage } from '../../render/renderImage';
 import { panViewport } from '../camera/viewportMath';
 import { renderChartTile } from './renderChartTile';
 import { createTileCache, type ChartTile, type TileRequest } from './tileCache';
+import { getTileViewport } from './tileGrid';
+
+afterEach(() => jest.useRealTimers());
 
 describe('createTileCache', () => {
   const createRenderer = () => jest.fn(async (_tileId: TileId) => ({}) as SkImage);
@@ -91,6 +95,16 @@ describe('renderChartTile', () => {
     const image = await renderChartTile(tileId, { theme, pixelRatio: 1, isOnline: true, loadRasterTile });
     return readPixelColor(image, { x: 20, y: 20 });
   }
+
+  it('joins the quarters of a dense tile without a seam', async () => {
+    const marlsOfAbacoTileId = { z: 11, x: 584, y: 867 };
+    const viewport = getTileViewport(marlsOfAbacoTileId);
+    const style = { theme, pixelRatio: 2 };
+    const tile = await renderChartTile(marlsOfAbacoTileId, { ...style, isOnline: true, loadRasterTile: null });
+    const expected = renderImage(viewport, 2, (canvas) => drawBaseChart(canvas, { viewport, ...style })).readPixels()!;
+    const mismatches = tile.readPixels()!.filter((value, index) => Math.abs(value - expected[index]) > 48);
+    expect(mismatches.length / expected.length).toBeLessThan(0.001);
+  });
 
   it('draws a stored tile over the chart', async () => {
     expect(await readNorthWestColor(async (tileId) => ({ tileId, bytes }))).toBe(RED);

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import MapView, { Polyline } from 'react-native-maps';
 import {
   dragPin,
@@ -106,6 +106,12 @@ describe('pins', () => {
   it("stacks the selected day's pin above another at the same position", async () => {
     await renderMap({ scene: buildScene([[west, east], [{ ...west, id: 'return' }]]) });
     expect(getMapPin(1).props.zIndex).toBeGreaterThan(getMapPin(3).props.zIndex);
+  });
+
+  it('enlarges a pin when its drag starts', async () => {
+    await renderMap();
+    await fireMapEvent(getMapPin(2), 'dragStart');
+    expect(within(getMapPin(2)).getByText('2', { includeHiddenElements: true })).toHaveStyle({ fontSize: 16 });
   });
 
   it('reports where a drag ends', async () => {

@@ -4,6 +4,7 @@ import MapView, { type MapViewProps } from 'react-native-maps';
 import type { OnlineMapProps } from '../../chart/ChartViewProps';
 import type { ChartLabel } from '../../chart/labels/ChartLabel';
 import { useLabelLayout } from '../../chart/labels/useLabelLayout';
+import { useActiveDraggedPin } from '../../chart/pins/useActiveDraggedPin';
 import { useDeferredPinNumbers } from '../../chart/pins/useDeferredPinNumbers';
 import type { ScenePin } from '../../chart/scene/buildChartScene';
 import { pickCoordinate, type Coordinate } from '../../domain/geo';
@@ -27,7 +28,8 @@ const FIXED_MAP_PROPS: MapViewProps = {
   pointsOfInterestFilter: ['marina', 'beach'],
 };
 
-export function AppleMap(props: OnlineMapProps) {
+export function AppleMap(parentProps: OnlineMapProps) {
+  const props = useActiveDraggedPin(parentProps);
   const { scene, size, coveredInsets, mapStyle, onPress, onPinPress, onPinDragStart, onPinDrag, onPinDragEnd } = props;
   const { scheme, colors } = useTheme();
   const mapRef = useRef<MapView>(null);
