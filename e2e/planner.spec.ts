@@ -50,7 +50,7 @@ test('dragging the slider to its end re-times the day at 15 knots', async ({ pag
 test('swiping a row uncovers the button that deletes its waypoint', async ({ page }) => {
   await openPreview(page, { voyages: [buildVirginIslandsWeek()], selectedDayNumber: 3 });
   await swipeRowLeft(page, getButton(page, /^Waypoint 6, The Baths/));
-  await page.getByTestId('swipe-action').nth(1).click();
+  await getButton(page, 'Delete').click();
 
   await expect(page.getByText('Deleted The Baths')).toBeVisible();
 });

@@ -28,7 +28,7 @@ test('a planned week', async ({ page }) => {
   await moveSheet(page, 'Full height');
   await swipeRowLeft(page, getButton(page, /^Waypoint 7/));
   await captureScreenshot(page, 'planner-swipe');
-  await page.getByTestId('swipe-action').nth(2).click();
+  await getButton(page, 'Delete').click();
   await captureScreenshot(page, 'planner-undo-toast');
   await getButton(page, 'Voyage menu').click();
   await captureScreenshot(page, 'planner-voyage-menu');

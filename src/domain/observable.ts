@@ -23,3 +23,17 @@ export function createObservable<Value>(initialValue: Value): WritableObservable
     },
   };
 }
+
+/** Notifies whenever one of `sources` does. `getValue` must return the same value until a source changes. */
+export function deriveObservable<Value>(
+  sources: Pick<Observable<unknown>, 'subscribe'>[],
+  getValue: () => Value,
+): Observable<Value> {
+  return {
+    getValue,
+    subscribe(listener) {
+      const unsubscribers = sources.map((source) => source.subscribe(listener));
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}

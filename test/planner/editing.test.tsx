@@ -27,7 +27,8 @@ const launchLoop = (options) =>
 describe('deleting a waypoint', () => {
   it('works from the button behind a swiped row', async () => {
     const { services } = await launchLoop();
-    fireEvent.press(screen.getAllByText('Delete', { includeHiddenElements: true })[1]);
+    fireEvent(getWaypointRow(2), 'swipeableOpenStartDrag');
+    await pressButton('Delete');
     expect(await readSavedNamesByDay(services)).toEqual([['Base'], ['B'], ['Base']]);
   });
 

@@ -1,22 +1,32 @@
 import { DateTime } from 'luxon';
+import { getOrCreate } from '../collections';
 
 // Calendar dates have no time zone; UTC keeps their arithmetic free of daylight saving.
 function parseIsoDate(isoDate: string): DateTime {
   return DateTime.fromISO(isoDate, { zone: 'utc', locale: 'en-US' });
 }
 
+// Every edit labels every day again, and Luxon's parsing and formatting would dominate that work.
+const formattedDates = new Map<string, string>();
+
+function formatDate(isoDate: string, format: string, dayOffset = 0): string {
+  return getOrCreate(formattedDates, `${isoDate} ${dayOffset} ${format}`, () =>
+    parseIsoDate(isoDate).plus({ days: dayOffset }).toFormat(format),
+  );
+}
+
 export function addDaysToDate(isoDate: string, dayCount: number): string {
-  return parseIsoDate(isoDate).plus({ days: dayCount }).toFormat('yyyy-MM-dd');
+  return formatDate(isoDate, 'yyyy-MM-dd', dayCount);
 }
 
 /** "Sat 16" */
 export function formatWeekdayAndDay(isoDate: string): string {
-  return parseIsoDate(isoDate).toFormat('ccc d');
+  return formatDate(isoDate, 'ccc d');
 }
 
 /** "Saturday 16 January 2027" */
 export function formatFullDate(isoDate: string): string {
-  return parseIsoDate(isoDate).toFormat('cccc d LLLL yyyy');
+  return formatDate(isoDate, 'cccc d LLLL yyyy');
 }
 
 /** "16 Jan", "16–22 Jan" or "28 Jan – 3 Feb". */

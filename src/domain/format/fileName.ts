@@ -1,6 +1,6 @@
 import { truncateToCodePoints } from '../voyage';
 
-const RESERVED_CHARACTERS = /[\u0000-\u001F\u007F/\\:*?"<>|#%]/g;
+const RESERVED_CHARACTERS = /[\u0000-\u001F\u007F/\\:*?"<>|#%^[\]]/g;
 /** 60 code points of 4 bytes, with an extension, stay under the 255-byte limit of a file name. */
 const MAX_STEM_LENGTH = 60;
 

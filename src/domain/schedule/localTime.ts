@@ -1,4 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
+import { getOrCreate } from '../collections';
 
 export const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
@@ -10,10 +11,9 @@ export type LocalDate = { isoDate: string; timeZone: string };
 const midnightOffsetCache = new Map<string, number>();
 
 function getOffsetAtUtcMidnight(timeZone: string, epochDay: number): number {
-  const key = `${timeZone} ${epochDay}`;
-  const offsetMinutes = midnightOffsetCache.get(key) ?? IANAZone.create(timeZone).offset(epochDay * MS_PER_DAY);
-  midnightOffsetCache.set(key, offsetMinutes);
-  return offsetMinutes;
+  return getOrCreate(midnightOffsetCache, `${timeZone} ${epochDay}`, () =>
+    IANAZone.create(timeZone).offset(epochDay * MS_PER_DAY),
+  );
 }
 
 function getOffsetMinutes(timeZone: string, epochMs: number): number {

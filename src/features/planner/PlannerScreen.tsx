@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSetting } from '../../store/hooks';
+import { useAppStore, useSetting } from '../../store/hooks';
 import { ChartArea } from './chart/ChartArea';
 import { CommandsProvider } from './editing/CommandsProvider';
 import { PlannerMessages } from './notices/PlannerMessages';
@@ -9,24 +9,22 @@ import { VoyagePanel } from './panel/VoyagePanel';
 import { ActivityOverlay } from './sheets/ActivityOverlay';
 import { ExportProvider } from './state/ExportProvider';
 import { createPlannerState, PlannerStateContext } from './state/plannerState';
-import { PlanProvider } from './state/PlanProvider';
 
 function Planner() {
-  const [state] = useState(createPlannerState);
+  const store = useAppStore();
+  const [state] = useState(() => createPlannerState(store));
   return (
     <PlannerStateContext value={state}>
       <CommandsProvider>
         <ExportProvider>
-          <PlanProvider>
-            <View style={styles.screen}>
-              <ChartArea>
-                <VoyagePanel />
-              </ChartArea>
-              <ActivityOverlay />
-              <PlannerMessages />
-              <WarningAnnouncer />
-            </View>
-          </PlanProvider>
+          <View style={styles.screen}>
+            <ChartArea>
+              <VoyagePanel />
+            </ChartArea>
+            <ActivityOverlay />
+            <PlannerMessages />
+            <WarningAnnouncer />
+          </View>
         </ExportProvider>
       </CommandsProvider>
     </PlannerStateContext>

@@ -1,13 +1,14 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import type { ChartViewProps } from '../../../chart/ChartViewProps';
 import { buildChartScene } from '../../../chart/scene/buildChartScene';
 import type { Rect } from '../../../domain/geo';
 import { useServices } from '../../../services/ServicesContext';
 import { useSetting } from '../../../store/hooks';
+import { useSelector } from '../../../ui/useObservable';
 import { useCommands } from '../editing/CommandsProvider';
 import { usePlannerLayout } from '../layout/usePlannerLayout';
 import { getActiveWaypointId, usePlannerState } from '../state/plannerState';
-import { useChartedRoute } from '../state/PlanProvider';
+import { useLiveValue, usePlanValue } from '../state/usePlan';
 import { RefusedTapRing } from './RefusedTapRing';
 import { useChartGestures } from './useChartGestures';
 import type { ChartSource } from './useChartSource';
@@ -17,10 +18,10 @@ export function PlannerChart({ source, controlRects }: { source: ChartSource; co
   const { OnlineMap, BuiltInChart } = useServices();
   const { cameraController } = useCommands();
   const { size, coveredInsets } = usePlannerLayout();
-  const { route, selectedDayId } = useChartedRoute();
+  const route = useLiveValue((figures) => figures.route);
+  const selectedDayId = usePlanValue(({ selectedDay }) => selectedDay.day.id);
   const { gestureHandlers, refusedTap } = useChartGestures();
-  const { activity } = usePlannerState();
-  const activeWaypointId = useSyncExternalStore(activity.subscribe, () => getActiveWaypointId(activity.getValue()));
+  const activeWaypointId = useSelector(usePlannerState().activity, getActiveWaypointId);
   const unit = useSetting('unit');
   const scene = useMemo(
     () => buildChartScene({ route, selectedDayId, activeWaypointId, unit }),

@@ -5,7 +5,6 @@ import { useServices } from '../../../services/ServicesContext';
 import { useStableCallback } from '../../../ui/useStableCallback';
 import { useCommands } from '../editing/CommandsProvider';
 import { usePlannerState } from '../state/plannerState';
-import { useChartedRoute } from '../state/PlanProvider';
 
 type RefusedTap = { point: Point; sequenceNumber: number };
 
@@ -14,14 +13,12 @@ export function useChartGestures() {
   const commands = useCommands();
   const state = usePlannerState();
   const { playHaptic } = useServices();
-  const { route, selectedDayId } = useChartedRoute();
   const [refusedTap, setRefusedTap] = useState<RefusedTap | null>(null);
 
   const onPress = useStableCallback((coordinate: Coordinate) => {
     const activity = state.activity.getValue();
     const viewport = commands.cameraController.getViewport();
-    const selectedLegs = route.days.find(({ day }) => day.id === selectedDayId)?.legs ?? [];
-    const legHit = findLegAt(selectedLegs, coordinate, viewport);
+    const legHit = findLegAt(state.plan.getValue().selectedDay.legs, coordinate, viewport);
 
     if (activity?.kind === 'moveWaypoint') {
       commands.endActivity();

@@ -7,7 +7,7 @@ import type { Rect } from '../../../domain/geo';
 import { Divider } from '../../../ui/Divider';
 import { spacing } from '../../../ui/theme';
 import { useCommands } from '../editing/CommandsProvider';
-import { useChartedRoute } from '../state/PlanProvider';
+import { useHasWaypoints } from '../state/usePlan';
 import { createFrameStyle, FloatingSurface } from './FloatingSurface';
 import { ToolbarButton } from './ToolbarButton';
 
@@ -24,14 +24,9 @@ function LayersButton() {
 
 function FitButton() {
   const { cameraController } = useCommands();
-  const { route } = useChartedRoute();
+  const hasWaypoints = useHasWaypoints();
   return (
-    <ToolbarButton
-      icon={Scan}
-      label="Fit voyage"
-      isDisabled={route.stops.length === 0}
-      onPress={cameraController.fitVoyage}
-    />
+    <ToolbarButton icon={Scan} label="Fit voyage" isDisabled={!hasWaypoints} onPress={cameraController.fitVoyage} />
   );
 }
 

@@ -2,52 +2,42 @@ import AnchorIcon from 'lucide-react-native/icons/anchor';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getItemAt } from '../../../domain/collections';
-import { formatClockTime, formatShortDuration } from '../../../domain/format';
+import { formatClockTime, formatLeg, formatShortDuration } from '../../../domain/format';
+import { useSetting } from '../../../store/hooks';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
-import { useLiveSchedule } from '../state/LiveScheduleProvider';
+import type { PlannedDay } from '../state/plannedDay';
+import { LiveDayText } from './LiveDayText';
 import { StopMarker } from './StopMarker';
 import { WaypointRow } from './WaypointRow';
 
-type ArrivalTimeProps = { dayNumber: number; legIndex: number; isOvernight: boolean };
 // Every prop is a primitive, so an edit renders only the rows that it changes.
-type ArrivalRowProps = ArrivalTimeProps & {
+type ArrivalRowProps = {
   waypointId: string;
   pinNumber: number;
+  dayNumber: number;
+  legIndex: number;
   name: string;
-  legText: string;
   description: string;
+  ashoreMinutes: number;
+  isOvernight: boolean;
 };
 
-/** The only part of a row that renders during a slider gesture. */
-function ArrivalTime({ dayNumber, legIndex, isOvernight }: ArrivalTimeProps) {
-  const { arrivalMinuteOfDay, ashoreMinutes } = getItemAt(useLiveSchedule(dayNumber).legTimes, legIndex);
-  return (
-    <>
-      <Text variant={isOvernight ? 'bodyStrong' : 'body'} color={isOvernight ? 'textPrimary' : 'textSecondary'}>
-        {formatClockTime(arrivalMinuteOfDay)}
-      </Text>
-      {ashoreMinutes > 0 && (
-        <Text variant="caption" color="textSecondary">
-          {formatShortDuration(ashoreMinutes)} ashore
-        </Text>
-      )}
-    </>
-  );
-}
-
-export const ArrivalRow = memo(function ArrivalRow({
-  waypointId,
-  pinNumber,
-  name,
-  legText,
-  description,
-  ...timeProps
-}: ArrivalRowProps) {
+export const ArrivalRow = memo(function ArrivalRow(props: ArrivalRowProps) {
+  const { waypointId, pinNumber, dayNumber, legIndex, name, description, ashoreMinutes, isOvernight } = props;
   const { isTextLarge } = useLayout();
-  const { dayNumber, isOvernight } = timeProps;
+  const unit = useSetting('unit');
+
+  function formatLegText({ legs }: PlannedDay): string {
+    const leg = getItemAt(legs, legIndex);
+    return formatLeg(leg, unit) + (leg.isDetour ? ' · around land' : '');
+  }
+
+  const formatArrival = ({ schedule }: PlannedDay) =>
+    formatClockTime(getItemAt(schedule.legTimes, legIndex).arrivalMinuteOfDay);
+
   return (
     <WaypointRow waypointId={waypointId} description={description} isSwipeable>
       <StopMarker pinNumber={pinNumber} dayNumber={dayNumber} isFirst={false} isLast={isOvernight} />
@@ -59,12 +49,20 @@ export const ArrivalRow = memo(function ArrivalRow({
             </Text>
             {isOvernight && <Icon glyph={AnchorIcon} color="textSecondary" size={sizes.inlineIcon} />}
           </View>
-          <Text variant="footnote" color="textSecondary">
-            {legText}
-          </Text>
+          <LiveDayText variant="footnote" color="textSecondary" dayNumber={dayNumber} formatText={formatLegText} />
         </View>
         <View style={isTextLarge ? styles.largeTextTimes : styles.times}>
-          <ArrivalTime {...timeProps} />
+          <LiveDayText
+            variant={isOvernight ? 'bodyStrong' : 'body'}
+            color={isOvernight ? 'textPrimary' : 'textSecondary'}
+            dayNumber={dayNumber}
+            formatText={formatArrival}
+          />
+          {ashoreMinutes > 0 && (
+            <Text variant="caption" color="textSecondary">
+              {formatShortDuration(ashoreMinutes)} ashore
+            </Text>
+          )}
         </View>
       </View>
     </WaypointRow>

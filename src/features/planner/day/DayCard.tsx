@@ -4,8 +4,8 @@ import { Divider } from '../../../ui/Divider';
 import { FadeInView } from '../../../ui/FadeInView';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { useLiveSchedule } from '../state/LiveScheduleProvider';
 import type { PlannedDay } from '../state/plannedDay';
+import { useLiveDayValue } from '../state/usePlan';
 import { DayCardFooter } from './DayCardFooter';
 import { DaylightAlerts } from './DaylightAlerts';
 import { DaylightBar } from './DaylightBar';
@@ -14,7 +14,7 @@ import { DaySummary } from './DaySummary';
 import { StopList } from './StopList';
 
 function LiveDaylight({ dayNumber }: { dayNumber: number }) {
-  const schedule = useLiveSchedule(dayNumber);
+  const schedule = useLiveDayValue(dayNumber, (day) => day.schedule);
   return (
     <>
       <View style={styles.daylight}>

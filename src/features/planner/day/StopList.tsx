@@ -35,10 +35,20 @@ const LandAlert = memo(function LandAlert({ arrivalWaypointId }: { arrivalWaypoi
 /** The start of a day that has waypoints, then one row per leg. */
 export function StopList({ plannedDay }: { plannedDay: PlannedDay }) {
   const unit = useSetting('unit');
-  const { dayNumber, legs, schedule } = plannedDay;
+  const { dayNumber, stops, legs, schedule } = plannedDay;
+  const start = getItemAt(stops, 0);
   return (
     <View style={styles.list}>
-      <StartRow plannedDay={plannedDay} />
+      <StartRow
+        key={start.waypoint.id}
+        waypointId={start.waypoint.id}
+        pinNumber={start.pinNumber}
+        dayNumber={dayNumber}
+        name={start.displayName}
+        isInherited={start.dayNumber !== dayNumber}
+        hasLegs={legs.length > 0}
+        departureMinuteOfDay={schedule.departureMinuteOfDay}
+      />
       {legs.map((leg, legIndex) => (
         <Fragment key={leg.to.waypoint.id}>
           <ArrivalRow
@@ -47,7 +57,7 @@ export function StopList({ plannedDay }: { plannedDay: PlannedDay }) {
             dayNumber={dayNumber}
             legIndex={legIndex}
             name={leg.to.displayName}
-            legText={formatLeg(leg, unit) + (leg.isDetour ? ' · around land' : '')}
+            ashoreMinutes={getItemAt(schedule.legTimes, legIndex).ashoreMinutes}
             description={describeArrival(leg, getItemAt(schedule.legTimes, legIndex), unit)}
             isOvernight={legIndex === legs.length - 1}
           />

@@ -1,39 +1,33 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useImperativeHandle, useRef, type PropsWithChildren, type Ref } from 'react';
-import { View } from 'react-native';
+import { useCallback, type PropsWithChildren } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Button } from '../../../ui/Button';
 import { createStyles } from '../../../ui/theme';
-import { useStableCallback } from '../../../ui/useStableCallback';
 
-export type SwipeToDeleteHandle = { isSwiped: () => boolean };
+const ACTION_WIDTH = 104;
+const MAX_ACTION_WIDTH = 220;
+
 type SwipeToDeleteProps = PropsWithChildren<{
-  ref: Ref<SwipeToDeleteHandle>;
   isEnabled: boolean;
+  /** True from the start of a swipe until the row has closed again. */
+  isSwiped: boolean;
+  /** Must be referentially stable: ReanimatedSwipeable rebuilds its gestures when a callback changes. */
+  onSwipedChange: (isSwiped: boolean) => void;
   onDelete: () => void;
 }>;
 
-/** A swipe to the left uncovers a Delete button. The screen reader uses the row's Delete action instead. */
-export function SwipeToDelete({ ref, isEnabled, onDelete, children }: SwipeToDeleteProps) {
+/** A swipe to the left uncovers a Delete button, which is mounted only then. */
+export function SwipeToDelete({ isEnabled, isSwiped, onSwipedChange, onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
-  const isSwipedRef = useRef(false);
-  useImperativeHandle(ref, () => ({ isSwiped: () => isSwipedRef.current }), []);
+  const { fontScale } = useWindowDimensions();
+  const handleSwipeStart = useCallback(() => onSwipedChange(true), [onSwipedChange]);
+  const handleClose = useCallback(() => onSwipedChange(false), [onSwipedChange]);
 
-  // ReanimatedSwipeable rebuilds its gestures whenever one of these callbacks changes.
-  const handleDelete = useStableCallback(onDelete);
-  const handleSwipeStart = useCallback(() => {
-    isSwipedRef.current = true;
-  }, []);
-  const handleClose = useCallback(() => {
-    isSwipedRef.current = false;
-  }, []);
-  const renderDeleteButton = useCallback(
-    () => (
-      <View aria-hidden testID="swipe-action" style={styles.action}>
-        <Button label="Delete" icon={Trash} variant="plain" color="onPrimary" onPress={handleDelete} />
-      </View>
-    ),
-    [handleDelete, styles],
+  const renderDeleteButton = () => (
+    <View style={[styles.action, { width: ACTION_WIDTH * Math.max(fontScale, 1) }]}>
+      {isSwiped && <Button label="Delete" icon={Trash} variant="plain" color="onPrimary" onPress={onDelete} />}
+    </View>
   );
 
   return (
@@ -51,6 +45,6 @@ export function SwipeToDelete({ ref, isEnabled, onDelete, children }: SwipeToDel
 }
 
 const useStyles = createStyles((colors) => ({
-  action: { justifyContent: 'center', backgroundColor: colors.danger },
+  action: { maxWidth: MAX_ACTION_WIDTH, justifyContent: 'center', backgroundColor: colors.danger },
   content: { backgroundColor: colors.surfaceRaised },
 }));

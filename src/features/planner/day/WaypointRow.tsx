@@ -1,12 +1,13 @@
-import { useRef, useSyncExternalStore, type PropsWithChildren } from 'react';
+import { useRef, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { FadeInView } from '../../../ui/FadeInView';
 import { createStyles, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useSelector } from '../../../ui/useObservable';
 import { useCommands } from '../editing/CommandsProvider';
 import { getActiveWaypointId, usePlannerState } from '../state/plannerState';
 import { DAY_CARD_PADDING } from './dayMetrics';
-import { SwipeToDelete, type SwipeToDeleteHandle } from './SwipeToDelete';
+import { SwipeToDelete } from './SwipeToDelete';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'edit', label: 'Edit' },
@@ -21,13 +22,9 @@ type WaypointRowProps = PropsWithChildren<{ waypointId: string; description: str
 export function WaypointRow({ waypointId, description, isSwipeable, children }: WaypointRowProps) {
   const styles = useStyles();
   const { startActivity, deleteWaypoint } = useCommands();
-  const { activity } = usePlannerState();
-  const isActive = useSyncExternalStore(
-    activity.subscribe,
-    () => getActiveWaypointId(activity.getValue()) === waypointId,
-  );
+  const isActive = useSelector(usePlannerState().activity, (activity) => getActiveWaypointId(activity) === waypointId);
   const rowRef = useRef<View>(null);
-  const swipeRef = useRef<SwipeToDeleteHandle>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function performAction(actionName: string) {
     const anchor = rowRef.current;
@@ -39,19 +36,24 @@ export function WaypointRow({ waypointId, description, isSwipeable, children }: 
 
   function handlePress() {
     // The release of a swipe can also arrive as a press.
-    if (!swipeRef.current?.isSwiped()) performAction('edit');
+    if (!isSwiped) performAction('edit');
   }
 
   return (
     <FadeInView>
-      <SwipeToDelete ref={swipeRef} isEnabled={isSwipeable} onDelete={() => deleteWaypoint(waypointId)}>
+      <SwipeToDelete
+        isEnabled={isSwipeable}
+        isSwiped={isSwiped}
+        onSwipedChange={setIsSwiped}
+        onDelete={() => deleteWaypoint(waypointId)}
+      >
         <Touchable
           ref={rowRef}
           accessibilityLabel={description}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
           onPress={handlePress}
-          style={[styles.row, isActive && styles.activeRow]}
+          style={[styles.row, (isActive || isSwiped) && styles.activeRow]}
         >
           {children}
         </Touchable>

@@ -10,16 +10,14 @@ import {
   moveWaypoint,
   renameWaypoint,
 } from '../../../domain/voyage';
-import { getSelectedDay } from '../state/selectedDay';
 import type { EditorDependencies, VoyageEditor } from './createVoyageEditor';
 
-export function createWaypointCommands(editor: VoyageEditor, { store, playHaptic }: EditorDependencies) {
+export function createWaypointCommands(editor: VoyageEditor, { state, playHaptic }: EditorDependencies) {
   return {
     /** Appends to the selected day. Returns `false` at the waypoint limit. */
     addWaypoint(coordinate: Coordinate, name: string | null = null): boolean {
-      return editor.applyAddition((voyage) =>
-        addWaypoint(voyage, getSelectedDay(store).id, createWaypoint(coordinate, name)),
-      );
+      const dayId = state.plan.getValue().selectedDay.day.id;
+      return editor.applyAddition((voyage) => addWaypoint(voyage, dayId, createWaypoint(coordinate, name)));
     },
     insertWaypoint(nextWaypointId: string, coordinate: Coordinate, name: string | null = null) {
       editor.applyAddition((voyage) => insertWaypoint(voyage, nextWaypointId, createWaypoint(coordinate, name)));

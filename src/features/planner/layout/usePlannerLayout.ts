@@ -1,8 +1,8 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../../ui/useLayout';
-import { useObservable } from '../../../ui/useObservable';
+import { useObservable, useSelector } from '../../../ui/useObservable';
 import { usePlannerState, type Activity } from '../state/plannerState';
 import { calculatePlannerLayout, type PlannerLayout } from './plannerLayout';
 
@@ -19,10 +19,7 @@ export function usePlannerLayout(): PlannerLayout {
   const { isWide, isTextLarge } = useLayout();
   const state = usePlannerState();
   const chosenDetent = useObservable(state.detent);
-  const isLowered = useSyncExternalStore(
-    state.activity.subscribe,
-    () => !isWide && shouldLowerSheet(state.activity.getValue()),
-  );
+  const isLowered = useSelector(state.activity, (activity) => !isWide && shouldLowerSheet(activity));
   const detent = isLowered ? 'collapsed' : chosenDetent;
   return useMemo(
     () => calculatePlannerLayout({ size: { width, height }, safeArea, isWide, isTextLarge, detent }),

@@ -11,14 +11,14 @@ import type { ChartSource } from '../chart/useChartSource';
 import { useCommands } from '../editing/CommandsProvider';
 import type { ControlLayout } from '../layout/controlLayout';
 import { usePlannerLayout } from '../layout/usePlannerLayout';
-import { useChartedRoute } from '../state/PlanProvider';
+import { useHasWaypoints } from '../state/usePlan';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { StatusBanner } from './StatusBanner';
 
 /** Shows the most urgent notice only. */
 function TopNotice({ source }: { source: ChartSource }) {
   const { size, coveredInsets } = usePlannerLayout();
-  const { route } = useChartedRoute();
+  const hasWaypoints = useHasWaypoints();
   const camera = useObservable(useCommands().cameraController.camera);
   const hasSaveFailed = useObservable(useAutosave().hasFailed);
   const hasAcceptedDisclaimer = useSetting('hasAcceptedDisclaimer');
@@ -35,7 +35,7 @@ function TopNotice({ source }: { source: ChartSource }) {
       />
     );
   }
-  if (route.stops.length === 0 && hasAcceptedDisclaimer)
+  if (!hasWaypoints && hasAcceptedDisclaimer)
     return <MessagePill icon={Pointer} text="Tap the chart to place your first waypoint" />;
   return null;
 }

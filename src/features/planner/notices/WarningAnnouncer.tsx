@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { listDayWarnings } from '../day/dayWarnings';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 
 /** Has the screen reader speak each warning that an edit adds, on any day. */
 export function WarningAnnouncer() {
@@ -9,10 +9,10 @@ export function WarningAnnouncer() {
   const knownKeysRef = useRef<Set<string> | null>(null);
 
   useEffect(() => {
-    const warnings = days.flatMap(({ day, dayNumber, schedule, crossesLand }) =>
-      listDayWarnings(schedule, crossesLand).map(({ text }) => ({
-        key: `${day.id} ${text}`,
-        speech: `Day ${dayNumber}: ${text}`,
+    const warnings = days.flatMap((plannedDay) =>
+      listDayWarnings(plannedDay).map(({ text }) => ({
+        key: `${plannedDay.day.id} ${text}`,
+        speech: `Day ${plannedDay.dayNumber}: ${text}`,
       })),
     );
     const knownKeys = knownKeysRef.current;

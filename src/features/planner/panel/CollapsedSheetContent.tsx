@@ -6,7 +6,7 @@ import { Divider } from '../../../ui/Divider';
 import { spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { DaySummary } from '../day/DaySummary';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 import { DayStrip } from './DayStrip';
 import { VoyageTitle } from './VoyageTitle';
 

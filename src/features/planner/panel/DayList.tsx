@@ -9,7 +9,7 @@ import { DAY_CARD_INSET, DAY_CARD_PADDING, DAY_TEXT_INDENT } from '../day/dayMet
 import { DaySummary } from '../day/DaySummary';
 import { FirstDayCard } from '../day/FirstDayCard';
 import { usePlannerLayout } from '../layout/usePlannerLayout';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 import { CruisingGroundPicker } from './CruisingGroundPicker';
 import { DayListFooter } from './DayListFooter';
 import { DayStrip } from './DayStrip';

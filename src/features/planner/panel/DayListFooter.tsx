@@ -10,7 +10,7 @@ import { sizes, spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { DAY_CARD_INSET } from '../day/dayMetrics';
 import { useCommands } from '../editing/CommandsProvider';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 import { AddDayButton } from './AddDayButton';
 import { Chip } from './Chip';
 import { InlineAlert } from './InlineAlert';

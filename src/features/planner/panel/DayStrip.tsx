@@ -5,7 +5,7 @@ import { useDisplaySettings } from '../../../ui/displaySettings';
 import { createStyles, radii, sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useCommands } from '../editing/CommandsProvider';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 import { AddDayButton } from './AddDayButton';
 
 /** Up to this many days leave room for the label of "Add day". */

@@ -5,8 +5,8 @@ import { useSetting } from '../../../store/hooks';
 import { SpeedSlider } from '../../../ui/SpeedSlider';
 import { createStyles, spacing } from '../../../ui/theme';
 import { useCommands } from '../editing/CommandsProvider';
-import { useLiveSpeed } from '../state/LiveScheduleProvider';
 import { usePlannerState } from '../state/plannerState';
+import { useLiveValue } from '../state/usePlan';
 
 export const SPEED_BAR_HEIGHT = 68;
 
@@ -15,7 +15,7 @@ export function SpeedBar() {
   const { editor } = useCommands();
   const { draftSpeedKnots } = usePlannerState();
   const { playHaptic } = useServices();
-  const speedKnots = useLiveSpeed();
+  const speedKnots = useLiveValue((figures) => figures.speedKnots);
   const unit = useSetting('unit');
 
   function previewSpeed(newSpeedKnots: number) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   describeDistance,
@@ -13,8 +14,7 @@ import { Metric } from '../../../ui/Metric';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
-import { useLiveSpeed } from '../state/LiveScheduleProvider';
-import { usePlan } from '../state/PlanProvider';
+import { useLiveValue, usePlanValue } from '../state/usePlan';
 import { AddDayButton } from './AddDayButton';
 import { VoyageTitle } from './VoyageTitle';
 
@@ -29,33 +29,36 @@ function Total({ label, text, description }: { label: string; text: string; desc
   );
 }
 
-function UnderwayTotal({ distanceNm }: { distanceNm: number }) {
-  const minutes = calculateDurationMinutes(distanceNm, useLiveSpeed());
+function DistanceTotal() {
+  const distanceNm = useLiveValue(({ route }) => route.distanceNm);
+  const unit = useSetting('unit');
+  return (
+    <Total label="Distance" text={formatDistance(distanceNm, unit)} description={describeDistance(distanceNm, unit)} />
+  );
+}
+
+function UnderwayTotal() {
+  const minutes = useLiveValue(({ route, speedKnots }) => calculateDurationMinutes(route.distanceNm, speedKnots));
   return <Total label="Underway" text={formatDuration(minutes)} description={describeDuration(minutes)} />;
 }
 
-export function VoyageHeader() {
-  const { voyage, route } = usePlan();
+export const VoyageHeader = memo(function VoyageHeader() {
+  const dayCountText = usePlanValue(({ voyage, days }) => voyage.startDate && formatCount(days.length, 'day'));
   const { isTextVeryLarge } = useLayout();
-  const unit = useSetting('unit');
   return (
     <View>
-      <VoyageTitle detail={voyage.startDate === null ? null : formatCount(voyage.days.length, 'day')} />
+      <VoyageTitle detail={dayCountText} />
       <View style={styles.totalsRow}>
         <View style={styles.totals}>
-          <Total
-            label="Distance"
-            text={formatDistance(route.distanceNm, unit)}
-            description={describeDistance(route.distanceNm, unit)}
-          />
-          <UnderwayTotal distanceNm={route.distanceNm} />
+          <DistanceTotal />
+          <UnderwayTotal />
         </View>
         {!isTextVeryLarge && <AddDayButton />}
       </View>
       <HeaderDivider style={styles.divider} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Touches pass through the totals to the target of the date above them.

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { createStyles, radii, shadows, spacing } from '../../../ui/theme';
 import { createFrameStyle } from '../controls/FloatingSurface';
 import { usePlannerLayout } from '../layout/usePlannerLayout';
-import { LiveScheduleProvider } from '../state/LiveScheduleProvider';
 import { DayList } from './DayList';
 import { SpeedBar } from './SpeedBar';
 import { VoyageSheet } from './VoyageSheet';
@@ -11,17 +10,12 @@ import { VoyageSheet } from './VoyageSheet';
 export function VoyagePanel() {
   const styles = useStyles();
   const { panelFrame } = usePlannerLayout();
+  if (!panelFrame) return <VoyageSheet />;
   return (
-    <LiveScheduleProvider>
-      {panelFrame ? (
-        <View testID="side-panel" style={[styles.panel, createFrameStyle(panelFrame)]}>
-          <DayList />
-          <SpeedBar />
-        </View>
-      ) : (
-        <VoyageSheet />
-      )}
-    </LiveScheduleProvider>
+    <View testID="side-panel" style={[styles.panel, createFrameStyle(panelFrame)]}>
+      <DayList />
+      <SpeedBar />
+    </View>
   );
 }
 

@@ -8,7 +8,7 @@ import { GRABBER_HEIGHT } from '../../../ui/sheet/Grabber';
 import { createStyles, radii, shadows, spacing } from '../../../ui/theme';
 import { shouldLowerSheet, usePlannerLayout } from '../layout/usePlannerLayout';
 import { DETENTS, usePlannerState } from '../state/plannerState';
-import { useChartedRoute } from '../state/PlanProvider';
+import { useHasWaypoints } from '../state/usePlan';
 import { CollapsedSheetContent } from './CollapsedSheetContent';
 import { DayList } from './DayList';
 import { SheetHandle } from './SheetHandle';
@@ -25,11 +25,10 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 
 function SheetContent() {
   const { detent, detentHeights } = usePlannerLayout();
-  const { route } = useChartedRoute();
+  const hasWaypoints = useHasWaypoints();
   const safeArea = useSafeAreaInsets();
   if (detent === 'collapsed') return <CollapsedSheetContent />;
 
-  const hasWaypoints = route.stops.length > 0;
   return (
     <View
       style={{

@@ -10,7 +10,7 @@ import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useCommands } from '../editing/CommandsProvider';
-import { usePlan } from '../state/PlanProvider';
+import { useHasWaypoints, usePlanValue } from '../state/usePlan';
 import { useVoyageMenu } from './useVoyageMenu';
 
 // The two lines are closer than 44 points, so each one's target extends away from the other.
@@ -25,11 +25,13 @@ type VoyageTitleProps = {
 
 /** The voyage's name and dates, each of which opens its editor, with the Share and menu buttons. */
 export function VoyageTitle({ detail, isSingleLine = false }: VoyageTitleProps) {
-  const { voyage, route } = usePlan();
+  const name = usePlanValue(({ voyage }) => voyage.name);
+  const startDate = usePlanValue(({ voyage }) => voyage.startDate);
+  const dayCount = usePlanValue(({ days }) => days.length);
+  const hasWaypoints = useHasWaypoints();
   const { startActivity } = useCommands();
   const openVoyageMenu = useVoyageMenu();
-  const { name, startDate, days } = voyage;
-  const dates = startDate === null ? 'Add a start date' : formatDateRange(startDate, days.length);
+  const dates = startDate === null ? 'Add a start date' : formatDateRange(startDate, dayCount);
   return (
     <View style={styles.row}>
       <View style={styles.lines}>
@@ -63,7 +65,7 @@ export function VoyageTitle({ detail, isSingleLine = false }: VoyageTitleProps) 
       <IconButton
         icon={Share}
         accessibilityLabel="Share"
-        isDisabled={route.stops.length === 0}
+        isDisabled={!hasWaypoints}
         onPress={() => router.navigate('/share')}
       />
       <IconButton icon={Ellipsis} accessibilityLabel="Voyage menu" onPress={openVoyageMenu} />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { countWaypoints, reverseVoyage } from '../../../domain/voyage';
 import { useServices } from '../../../services/ServicesContext';
+import { useFilePicker } from '../../../services/useFilePicker';
 import { useAppStore } from '../../../store/hooks';
 import { openNewVoyage } from '../../../store/voyageList';
 import type { Anchor } from '../../../ui/Touchable';
@@ -14,11 +15,7 @@ export function useVoyageMenu(): (anchor: Anchor) => void {
   const { editor, startActivity, routeAllLegs } = useCommands();
   const { exportGpx, exportPassagePlan } = useExportCommands();
   const store = useAppStore();
-
-  async function importGpx() {
-    const uri = await fileImport.pickFile();
-    if (uri !== null) router.push({ pathname: '/import', params: { uri } });
-  }
+  const importGpx = useFilePicker(fileImport, (uri) => router.push({ pathname: '/import', params: { uri } }));
 
   return (anchor) => {
     const voyage = editor.getVoyage();

@@ -9,7 +9,7 @@ import { useLayout } from '../../../ui/useLayout';
 import { useStableCallback } from '../../../ui/useStableCallback';
 import { useCommands } from '../editing/CommandsProvider';
 import { usePlannerState, type SearchPurpose } from '../state/plannerState';
-import { useChartedRoute } from '../state/PlanProvider';
+import { usePlanValue } from '../state/usePlan';
 import { runSearch, type Destination } from './runSearch';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
@@ -20,7 +20,7 @@ export function SearchSheet({ purpose, anchor }: { purpose: SearchPurpose; ancho
   const commands = useCommands();
   const { detent } = usePlannerState();
   const { cameraController, endActivity } = commands;
-  const { selectedDayId } = useChartedRoute();
+  const selectedDayId = usePlanValue(({ selectedDay }) => selectedDay.day.id);
   const { isWide } = useLayout();
   const [sheetFrame, setSheetFrame] = useState<Rect>();
   const [query, setQuery] = useState('');

@@ -7,7 +7,7 @@ import { useLayout } from '../../../ui/useLayout';
 import { useCommands } from '../editing/CommandsProvider';
 import { Chip } from '../panel/Chip';
 import type { SearchPurpose } from '../state/plannerState';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 
 const MAX_LISTED_STOP_COUNT = 2;
 

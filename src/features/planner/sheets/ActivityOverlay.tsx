@@ -7,7 +7,7 @@ import { LegCallout } from '../chart/LegCallout';
 import { useCommands } from '../editing/CommandsProvider';
 import { SearchSheet } from '../search/SearchSheet';
 import { usePlannerState } from '../state/plannerState';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 import { DepartureSheet } from './DepartureSheet';
 import { StartDateSheet } from './StartDateSheet';
 import { WaypointSheet } from './WaypointSheet';

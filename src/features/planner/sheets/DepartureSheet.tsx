@@ -12,7 +12,7 @@ import type { Anchor } from '../../../ui/Touchable';
 import { DaylightBar } from '../day/DaylightBar';
 import { useCommands } from '../editing/CommandsProvider';
 import { buildPlannedDay } from '../state/plannedDay';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 
 /** Sets the selected day's departure time, and previews the arrival while the picker turns. */
 export function DepartureSheet({ anchor }: { anchor: Anchor }) {

@@ -9,7 +9,7 @@ import { FormSheet } from '../../../ui/sheet/FormSheet';
 import { Text } from '../../../ui/Text';
 import type { Anchor } from '../../../ui/Touchable';
 import { useCommands } from '../editing/CommandsProvider';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 
 export function StartDateSheet({ anchor }: { anchor: Anchor }) {
   const { DatePicker } = useServices();

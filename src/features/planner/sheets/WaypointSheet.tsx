@@ -11,7 +11,7 @@ import { spacing } from '../../../ui/theme';
 import type { Anchor } from '../../../ui/Touchable';
 import { useStableCallback } from '../../../ui/useStableCallback';
 import { useCommands } from '../editing/CommandsProvider';
-import { usePlan } from '../state/PlanProvider';
+import { usePlan } from '../state/usePlan';
 import { NameSuggestion } from './NameSuggestion';
 import { TimeAshorePicker } from './TimeAshorePicker';
 import { WaypointActions } from './WaypointActions';

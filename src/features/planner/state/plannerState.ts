@@ -1,8 +1,10 @@
 import { createContext } from 'react';
 import type { Coordinate } from '../../../domain/geo';
 import { createObservable } from '../../../domain/observable';
+import type { AppStore } from '../../../store/appStore';
 import type { Anchor } from '../../../ui/Touchable';
 import { useRequiredContext } from '../../../ui/useRequiredContext';
+import { observeLiveFigures, observePlan, type DraggedPin } from './observePlan';
 
 /** The heights at which the panel's sheet rests, lowest first. */
 export const DETENTS = ['collapsed', 'half', 'full'] as const;
@@ -12,22 +14,25 @@ export type SearchPurpose = { kind: 'add' } | { kind: 'insert' | 'move'; waypoin
 
 /** What the user is in the middle of. At most one activity is open at a time. */
 export type Activity =
-  | { kind: 'renameVoyage' | 'editStartDate' | 'editDeparture' | 'editNote'; anchor: Anchor }
-  | { kind: 'chooseLayer'; anchor: Anchor }
+  | { kind: 'renameVoyage' | 'editStartDate' | 'editDeparture' | 'editNote' | 'chooseLayer'; anchor: Anchor }
   | { kind: 'editWaypoint'; waypointId: string; anchor: Anchor }
   | { kind: 'moveWaypoint'; waypointId: string }
   | { kind: 'editLeg'; arrivalWaypointId: string; coordinate: Coordinate }
   | { kind: 'search'; purpose: SearchPurpose; anchor: Anchor };
 
-/** The planner's unsaved state. Each value is observable by itself, so a change renders only its readers. */
-export function createPlannerState() {
+/** The planner's state. Each value is observable by itself, so a change renders only its readers. */
+export function createPlannerState(store: AppStore) {
+  const plan = observePlan(store);
+  // Each of these two is set during a gesture, which becomes one edit when it ends.
+  const draggedPin = createObservable<DraggedPin | null>(null);
+  const draftSpeedKnots = createObservable<number | null>(null);
   return {
+    plan,
+    draggedPin,
+    draftSpeedKnots,
+    liveFigures: observeLiveFigures(plan, draggedPin, draftSpeedKnots),
     activity: createObservable<Activity | null>(null),
     detent: createObservable<Detent>('half'),
-    /** Set during a slider gesture, which becomes one edit when it ends. */
-    draftSpeedKnots: createObservable<number | null>(null),
-    /** Set during a pin drag, which becomes one edit when it ends. */
-    draggedPin: createObservable<{ waypointId: string; coordinate: Coordinate } | null>(null),
     isDraggingPin: createObservable(false),
     isRouting: createObservable(false),
   };

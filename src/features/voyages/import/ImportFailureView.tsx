@@ -4,13 +4,14 @@ import lighthouseIllustration from '../../../../assets/illustrations/lighthouse.
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
-import { useFilePicker } from '../useFilePicker';
+import { useServices } from '../../../services/ServicesContext';
+import { useFilePicker } from '../../../services/useFilePicker';
 import { describeFailure } from './importMessages';
 import type { ImportFailure } from './useGpxFile';
 
 export function ImportFailureView({ failure }: { failure: ImportFailure }) {
   const { title, detail } = describeFailure(failure);
-  const pickFile = useFilePicker((uri) => router.setParams({ uri }));
+  const pickFile = useFilePicker(useServices().fileImport, (uri) => router.setParams({ uri }));
   useAnnouncement(title);
   return (
     <EmptyState illustration={lighthouseIllustration} title={title} message={`${detail} Nothing has been imported.`}>

@@ -6,7 +6,8 @@ import { HeaderButton } from '../../../ui/HeaderButton';
 import { Screen, ScreenTitle } from '../../../ui/Screen';
 import { RenameVoyageSheet } from '../../../ui/sheet/RenameVoyageSheet';
 import { useLayout } from '../../../ui/useLayout';
-import { useFilePicker } from '../useFilePicker';
+import { useServices } from '../../../services/ServicesContext';
+import { useFilePicker } from '../../../services/useFilePicker';
 import { EmptyVoyageList } from './EmptyVoyageList';
 import { InvalidVoyagesNotice } from './InvalidVoyagesNotice';
 import { useVoyageActions } from './useVoyageActions';
@@ -18,7 +19,9 @@ export function VoyageListScreen() {
   const unit = useSetting('unit');
   const { isWide } = useLayout();
   const { startNewVoyage, openInPlanner, showVoyageMenu, renameSheetProps } = useVoyageActions();
-  const pickFile = useFilePicker((uri) => router.push({ pathname: '/import', params: { uri } }));
+  const pickFile = useFilePicker(useServices().fileImport, (uri) =>
+    router.push({ pathname: '/import', params: { uri } }),
+  );
   const hasVoyages = voyages.length > 0;
 
   const actions = (

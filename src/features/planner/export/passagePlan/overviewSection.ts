@@ -60,7 +60,7 @@ function buildDayRow(day: PlannedDay, unit: UnitSystem): Row {
   return {
     number: renderPennant(day),
     name: day.legs.at(-1)?.to.displayName ?? (day.isLayDay ? 'Lay day' : 'No legs yet'),
-    warnings: listDayWarnings(day.schedule, day.crossesLand).map(({ text }) => text),
+    warnings: listDayWarnings(day).map(({ text }) => text),
     figures: [
       day.isoDate === null ? NO_VALUE : formatWeekdayAndDay(day.isoDate),
       isSailing ? formatDistance(day.distanceNm, unit) : NO_VALUE,

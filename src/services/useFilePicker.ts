@@ -1,10 +1,9 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useServices } from '../../services/ServicesContext';
-import { useShowToast } from '../../ui/toast/ToastProvider';
+import { useShowToast } from '../ui/toast/ToastProvider';
+import type { FileImport } from './Services';
 
 /** Returns a function that opens the file picker and calls `onPick` unless the user cancels. */
-export function useFilePicker(onPick: (uri: string) => void): () => Promise<void> {
-  const { fileImport } = useServices();
+export function useFilePicker(fileImport: FileImport, onPick: (uri: string) => void): () => Promise<void> {
   const showToast = useShowToast();
   return async function pickFile() {
     try {
