@@ -6,6 +6,7 @@ const layers = [
   'app',
   'features',
   'device',
+  'export',
   'services',
   'chart',
   'store',

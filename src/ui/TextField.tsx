@@ -73,6 +73,6 @@ const useStyles = createStyles((colors) => ({
     fontSize: typography.bodyLarge.fontSize,
     color: colors.textPrimary,
   },
-  multilineInput: { minHeight: 96, maxHeight: 200, paddingTop: spacing.md, paddingBottom: spacing.md },
+  multilineInput: { minHeight: 80, maxHeight: 200, paddingTop: spacing.md, paddingBottom: spacing.md },
   multilineCounter: { alignSelf: 'flex-end', paddingBottom: spacing.md },
 }));

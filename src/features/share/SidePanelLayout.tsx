@@ -9,6 +9,7 @@ import { useLayout } from '../../ui/useLayout';
 import { CardPreview } from './CardPreview';
 import { CloseButton } from './CloseButton';
 import { CARD_CONTROLS } from './controls/cardControls';
+import { DocumentButtons } from './DocumentButtons';
 import { LandWarning } from './LandWarning';
 import type { CardEditor } from './useCardEditor';
 import { useCardExport } from './useCardExport';
@@ -66,15 +67,17 @@ export function SidePanelLayout({ editor }: { editor: CardEditor }) {
             </View>
           ))}
         </ScrollView>
-        <Button
-          label="Export"
-          icon={Share}
-          variant="primary"
-          size={isTall ? 'large' : 'regular'}
-          isBusy={isExporting}
-          onPress={exportCard}
-          style={styles.exportButton}
-        />
+        <View style={styles.actions}>
+          <Button
+            label="Export"
+            icon={Share}
+            variant="primary"
+            size={isTall ? 'large' : 'regular'}
+            isBusy={isExporting}
+            onPress={exportCard}
+          />
+          {isTall && !isTextLarge && <DocumentButtons />}
+        </View>
       </View>
     </View>
   );
@@ -97,5 +100,5 @@ const useStyles = createStyles((colors) => ({
   },
   controls: { gap: spacing.lg, padding: PANEL_PADDING, paddingBottom: spacing.xs },
   section: { gap: spacing.sm },
-  exportButton: { marginHorizontal: PANEL_PADDING, marginTop: spacing.sm, marginBottom: spacing.lg },
+  actions: { gap: spacing.sm, marginHorizontal: PANEL_PADDING, marginTop: spacing.sm, marginBottom: spacing.lg },
 }));

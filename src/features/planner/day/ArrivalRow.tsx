@@ -8,7 +8,7 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
-import type { PlannedDay } from '../state/plannedDay';
+import type { PlannedDay } from '../../../catalog/plannedDay';
 import { LiveDayText } from './LiveDayText';
 import { StopMarker } from './StopMarker';
 import { WaypointRow } from './WaypointRow';

@@ -4,7 +4,7 @@ import { Divider } from '../../../ui/Divider';
 import { FadeInView } from '../../../ui/FadeInView';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import type { PlannedDay } from '../state/plannedDay';
+import type { PlannedDay } from '../../../catalog/plannedDay';
 import { useLiveDayValue } from '../state/usePlan';
 import { DayCardFooter } from './DayCardFooter';
 import { DaylightAlerts } from './DaylightAlerts';

@@ -10,7 +10,7 @@ import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useLayout } from '../../../ui/useLayout';
 import { useCommands } from '../editing/CommandsProvider';
-import type { PlannedDay } from '../state/plannedDay';
+import type { PlannedDay } from '../../../catalog/plannedDay';
 import { DAY_CARD_INSET, DAY_CARD_PADDING } from './dayMetrics';
 import { describeDay, formatDaySubtitle } from './daySummaryText';
 import { DayWarningLine } from './DayWarningLine';

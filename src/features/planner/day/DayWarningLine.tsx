@@ -4,7 +4,7 @@ import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { useLiveDayValue } from '../state/usePlan';
 import { DAY_TEXT_INDENT } from './dayMetrics';
-import { DAY_WARNINGS, type DayWarning } from './dayWarnings';
+import { DAY_WARNINGS, type DayWarning } from '../../../ui/dayWarnings';
 
 function WarningLabel({ dayNumber, warning }: { dayNumber: number; warning: DayWarning }) {
   const isShown = useLiveDayValue(dayNumber, warning.appliesTo);

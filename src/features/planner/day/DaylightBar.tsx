@@ -10,7 +10,7 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { getDayColor, sizes, spacing, useTheme } from '../../../ui/theme';
 import { InlineAlert } from '../panel/InlineAlert';
-import { buildDaylightPaths, DAYLIGHT_VIEW_BOX, type TimeSpan } from './daylightPaths';
+import { buildDaylightPaths, DAYLIGHT_VIEW_BOX, type TimeSpan } from '../../../ui/daylightPaths';
 
 type DaylightBarProps = { schedule: DaySchedule; dayNumber: number };
 

@@ -4,7 +4,7 @@ import { Card } from '../../../ui/Card';
 import { getDayColor, spacing, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useCommands } from '../editing/CommandsProvider';
-import type { PlannedDay } from '../state/plannedDay';
+import type { PlannedDay } from '../../../catalog/plannedDay';
 import { DAY_CARD_PADDING } from './dayMetrics';
 import { DaySummary } from './DaySummary';
 

@@ -11,7 +11,7 @@ import { spacing } from '../../../ui/theme';
 import { useCommands } from '../editing/CommandsProvider';
 import { Chip } from '../panel/Chip';
 import { InlineAlert } from '../panel/InlineAlert';
-import type { PlannedDay } from '../state/plannedDay';
+import type { PlannedDay } from '../../../catalog/plannedDay';
 import { ArrivalRow } from './ArrivalRow';
 import { StartRow } from './StartRow';
 

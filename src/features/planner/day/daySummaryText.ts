@@ -7,8 +7,8 @@ import {
   formatWeekdayAndDay,
   type UnitSystem,
 } from '../../../domain/format';
-import type { PlannedDay } from '../state/plannedDay';
-import { listDayWarnings } from './dayWarnings';
+import type { PlannedDay } from '../../../catalog/plannedDay';
+import { listDayWarnings } from '../../../ui/dayWarnings';
 
 const formatLegCount = ({ legs }: PlannedDay) => (legs.length === 0 ? 'No legs yet' : formatCount(legs.length, 'leg'));
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { listDayWarnings } from '../day/dayWarnings';
+import { listDayWarnings } from '../../../ui/dayWarnings';
 import { usePlan } from '../state/usePlan';
 
 /** Has the screen reader speak each warning that an edit adds, on any day. */

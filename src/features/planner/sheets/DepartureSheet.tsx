@@ -11,7 +11,7 @@ import { spacing } from '../../../ui/theme';
 import type { Anchor } from '../../../ui/Touchable';
 import { DaylightBar } from '../day/DaylightBar';
 import { useCommands } from '../editing/CommandsProvider';
-import { buildPlannedDay } from '../state/plannedDay';
+import { buildPlannedDay } from '../../../catalog/plannedDay';
 import { usePlan } from '../state/usePlan';
 
 /** Sets the selected day's departure time, and previews the arrival while the picker turns. */

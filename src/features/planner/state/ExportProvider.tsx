@@ -1,6 +1,7 @@
 import { createContext, type PropsWithChildren } from 'react';
+import { useVoyageExport } from '../../../export/useVoyageExport';
+import { useServices } from '../../../services/ServicesContext';
 import { useRequiredContext } from '../../../ui/useRequiredContext';
-import { useVoyageExport } from '../export/useVoyageExport';
 
 const ExportContext = createContext<ReturnType<typeof useVoyageExport> | null>(null);
 
@@ -8,5 +9,5 @@ export const useExportCommands = () => useRequiredContext(ExportContext, 'Export
 
 /** Shares one export in progress between the voyage menu, which starts it, and the busy message. */
 export function ExportProvider({ children }: PropsWithChildren) {
-  return <ExportContext value={useVoyageExport()}>{children}</ExportContext>;
+  return <ExportContext value={useVoyageExport(useServices())}>{children}</ExportContext>;
 }

@@ -6,7 +6,7 @@ import { buildDaySchedule } from '../../../domain/schedule';
 import { buildRoute, moveWaypoint, type Voyage, type VoyageRoute } from '../../../domain/voyage';
 import type { AppStore } from '../../../store/appStore';
 import { getActiveVoyage } from '../../../store/voyageList';
-import { buildPlannedDay, type PlannedDay } from './plannedDay';
+import { buildPlannedDay, type PlannedDay } from '../../../catalog/plannedDay';
 
 export type DraggedPin = { waypointId: string; coordinate: Coordinate };
 export type Figures = { route: VoyageRoute; days: PlannedDay[]; speedKnots: number };

@@ -1,4 +1,4 @@
-import { COLORS } from '../../../../ui/theme';
+import { COLORS } from '../../ui/theme';
 import type { Markup } from './markup';
 import { FOOTER_HEIGHT, PAGE_MARGIN, PAGE_SIZE, type TextMetrics } from './pageLayout';
 

@@ -1,5 +1,5 @@
-import { clampNumber } from '../../../domain/geo';
-import type { DaySchedule, LegTimes } from '../../../domain/schedule';
+import { clampNumber } from '../domain/geo';
+import type { DaySchedule, LegTimes } from '../domain/schedule';
 
 /** The SVG view box. It is stretched to the width of the card. */
 export const DAYLIGHT_VIEW_BOX = { width: 332, height: 36 };

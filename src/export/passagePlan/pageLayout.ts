@@ -1,5 +1,5 @@
-import { sumBy } from '../../../../domain/collections';
-import { countCodePoints } from '../../../../domain/voyage';
+import { sumBy } from '../../domain/collections';
+import { countCodePoints } from '../../domain/voyage';
 import type { Markup } from './markup';
 
 // WebKit repeats neither table headers nor fixed elements when it prints, and has no page counter, so the pages are

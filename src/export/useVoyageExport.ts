@@ -1,17 +1,16 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useRef, useState } from 'react';
-import { createFileName, formatCount } from '../../../domain/format';
-import { serializeGpx } from '../../../domain/gpx';
-import { buildRoute, type Voyage } from '../../../domain/voyage';
-import { useTypefaces } from '../../../render/typefaces';
-import type { Confirmation } from '../../../services/Services';
-import { useServices } from '../../../services/ServicesContext';
-import { getSettings } from '../../../store/appStore';
-import { useAppStore } from '../../../store/hooks';
-import { getActiveVoyage } from '../../../store/voyageList';
-import { useShowToast } from '../../../ui/toast/ToastProvider';
-import type { Anchor } from '../../../ui/Touchable';
-import { useStableCallback } from '../../../ui/useStableCallback';
+import { createFileName, formatCount } from '../domain/format';
+import { serializeGpx } from '../domain/gpx';
+import { buildRoute, type Voyage } from '../domain/voyage';
+import { useTypefaces } from '../render/typefaces';
+import type { Confirmation, Services } from '../services/Services';
+import { getSettings } from '../store/appStore';
+import { useAppStore } from '../store/hooks';
+import { getActiveVoyage } from '../store/voyageList';
+import { useShowToast } from '../ui/toast/ToastProvider';
+import type { Anchor } from '../ui/Touchable';
+import { useStableCallback } from '../ui/useStableCallback';
 import { buildPassagePlanHtml } from './passagePlan/buildPassagePlanHtml';
 import { loadPassagePlanAssets } from './passagePlan/loadPassagePlanAssets';
 
@@ -34,9 +33,8 @@ function buildDetourConfirmation(detourCount: number): Confirmation {
  * Shares the active voyage, which must have a leg. The functions never change identity, and do nothing while an export
  * is running.
  */
-export function useVoyageExport(): VoyageExport {
+export function useVoyageExport({ dialogs, sharing, readAssetBytes }: Services): VoyageExport {
   const store = useAppStore();
-  const { dialogs, sharing, readAssetBytes } = useServices();
   const typefaces = useTypefaces();
   const showToast = useShowToast();
   const [busyMessage, setBusyMessage] = useState<string | null>(null);

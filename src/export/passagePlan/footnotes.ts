@@ -1,4 +1,4 @@
-import type { PlannedDay } from '../../state/plannedDay';
+import type { PlannedDay } from '../../catalog/plannedDay';
 import type { Block } from './pageLayout';
 import { buildParagraphBlocks } from './textBlocks';
 

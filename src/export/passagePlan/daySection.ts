@@ -1,4 +1,4 @@
-import { checkLegForLand } from '../../../../catalog';
+import { checkLegForLand } from '../../catalog';
 import {
   formatBearing,
   formatDayTitle,
@@ -7,8 +7,8 @@ import {
   formatPosition,
   formatShortDuration,
   type UnitSystem,
-} from '../../../../domain/format';
-import type { PlannedDay } from '../../state/plannedDay';
+} from '../../domain/format';
+import type { PlannedDay } from '../../catalog/plannedDay';
 import { buildDaylightBlocks } from './daylightBlocks';
 import { buildFootnoteBlocks } from './footnotes';
 import type { Section } from './Section';

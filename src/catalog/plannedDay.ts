@@ -1,12 +1,6 @@
-import { checkLegForLand, findTimeZone } from '../../../catalog';
-import {
-  buildDayCalendar,
-  buildDaySchedule,
-  getDayDate,
-  type DayCalendar,
-  type DaySchedule,
-} from '../../../domain/schedule';
-import type { DayRoute, Voyage } from '../../../domain/voyage';
+import { checkLegForLand, findTimeZone } from '.';
+import { buildDayCalendar, buildDaySchedule, getDayDate, type DayCalendar, type DaySchedule } from '../domain/schedule';
+import type { DayRoute, Voyage } from '../domain/voyage';
 
 export type PlannedDay = DayRoute & {
   isoDate: string | null;

@@ -1,4 +1,4 @@
-import { formatClockTime } from '../../../../domain/format';
+import { formatClockTime } from '../../domain/format';
 import { html, type Markup, type MarkupValue } from './markup';
 import { estimateTextHeight, type Block } from './pageLayout';
 import { TEXT_METRICS } from './styleSheet';

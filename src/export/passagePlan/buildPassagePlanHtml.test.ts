@@ -1,6 +1,6 @@
-import { buildLoopVoyage, buildVirginIslandsWeek, buildVoyage } from '../../../../../test/support/voyageBuilders';
-import type { UnitSystem } from '../../../../domain/format';
-import type { Voyage } from '../../../../domain/voyage';
+import { buildLoopVoyage, buildVirginIslandsWeek, buildVoyage } from '../../../test/support/voyageBuilders';
+import type { UnitSystem } from '../../domain/format';
+import type { Voyage } from '../../domain/voyage';
 import { buildPassagePlanHtml } from './buildPassagePlanHtml';
 
 const ASSETS = { fontUris: { upright: 'data:,', italic: 'data:,' }, renderChart: async () => 'data:,' };

@@ -1,4 +1,4 @@
-import { escapeMarkup } from '../../../../domain/gpx';
+import { escapeMarkup } from '../../domain/gpx';
 
 /** HTML that is safe to insert as it is. */
 export type Markup = { source: string };

@@ -1,4 +1,4 @@
-import { sumBy } from '../../../../domain/collections';
+import { sumBy } from '../../domain/collections';
 import {
   addDaysToDate,
   formatDateRange,
@@ -7,12 +7,12 @@ import {
   formatSpeed,
   formatWeekdayAndDay,
   type UnitSystem,
-} from '../../../../domain/format';
-import type { Voyage } from '../../../../domain/voyage';
-import { PENNANT } from '../../../../ui/DayBadge';
-import { getDayColor } from '../../../../ui/theme';
-import { listDayWarnings } from '../../day/dayWarnings';
-import type { PlannedDay } from '../../state/plannedDay';
+} from '../../domain/format';
+import type { Voyage } from '../../domain/voyage';
+import { PENNANT } from '../../ui/DayBadge';
+import { getDayColor } from '../../ui/theme';
+import { listDayWarnings } from '../../ui/dayWarnings';
+import type { PlannedDay } from '../../catalog/plannedDay';
 import { buildFootnoteBlocks } from './footnotes';
 import { html, type Markup } from './markup';
 import type { Section } from './Section';

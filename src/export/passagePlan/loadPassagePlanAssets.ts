@@ -1,9 +1,9 @@
-import shipIllustration from '../../../../../assets/illustrations/ship.png';
-import { renderRouteImage } from '../../../../render/renderRouteImage';
-import type { Typefaces } from '../../../../render/typefaces';
-import type { Services } from '../../../../services/Services';
-import { SERIF_FONT_ASSETS } from '../../../../ui/theme';
-import { waitForPaint } from '../../../../ui/waitForPaint';
+import shipIllustration from '../../../assets/illustrations/ship.png';
+import { renderRouteImage } from '../../render/renderRouteImage';
+import type { Typefaces } from '../../render/typefaces';
+import type { Services } from '../../services/Services';
+import { SERIF_FONT_ASSETS } from '../../ui/theme';
+import { waitForPaint } from '../../ui/waitForPaint';
 import type { PassagePlanAssets } from './buildPassagePlanHtml';
 
 function encodeFontUri(bytes: Uint8Array): string {

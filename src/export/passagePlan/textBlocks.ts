@@ -1,4 +1,4 @@
-import { formatDistance, formatDuration, type UnitSystem } from '../../../../domain/format';
+import { formatDistance, formatDuration, type UnitSystem } from '../../domain/format';
 import { html, type Markup } from './markup';
 import { CONTENT_WIDTH, estimateTextHeight, type Block } from './pageLayout';
 import { TEXT_METRICS } from './styleSheet';
