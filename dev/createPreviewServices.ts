@@ -38,7 +38,7 @@ export function createPreviewServices(): Services {
     // A browser has no haptics, no system views to theme and no VoiceOver cursor.
     playHaptic: () => undefined,
     setSystemAppearance: () => undefined,
-    focusScreenReader: () => undefined,
+    screenReader: { focusView: () => undefined, announceText: () => undefined },
     readAssetBytes,
     DatePicker,
     TimePicker,

@@ -1,5 +1,4 @@
 import { screen } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
 import { setAllDepartures } from '../src/domain/voyage';
 import { IPHONE_WINDOW, pressButton } from './support/launchApp';
 import {
@@ -54,19 +53,19 @@ it('reads the speed in words', async () => {
 });
 
 it('announces a toast', async () => {
-  await launchPlanner({ voyages: [voyage] });
+  const { services } = await launchPlanner({ voyages: [voyage] });
   await performAccessibilityAction(getWaypointRow(2), 'delete');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Deleted Lunch stop');
+  expect(services.screenReader.announceText).toHaveBeenLastCalledWith('Deleted Lunch stop');
 });
 
 it('announces a new warning', async () => {
-  await launchPlanner({ voyages: [setAllDepartures(voyage, 12 * 60)] });
+  const { services } = await launchPlanner({ voyages: [setAllDepartures(voyage, 12 * 60)] });
   releaseSlider(2);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Day 1: After sunset');
+  expect(services.screenReader.announceText).toHaveBeenLastCalledWith('Day 1: After sunset');
 });
 
 describe('a sheet', () => {
-  const getFocusedProps = (services) => services.focusScreenReader.mock.lastCall[0].props;
+  const getFocusedProps = (services) => services.screenReader.focusView.mock.lastCall[0].props;
 
   it('takes the focus', async () => {
     const { services } = await launchPlanner({ voyages: [voyage] });
@@ -80,6 +79,14 @@ describe('a sheet', () => {
     await pressButton('Cancel');
     expect(getFocusedProps(services).accessibilityLabel).toBe('Add a note');
   });
+});
+
+it("keeps the iPhone's rows mounted under the waypoint sheet, so that the focus can return to one", async () => {
+  await launchPlanner({ voyages: [voyage], window: IPHONE_WINDOW });
+  const row = getWaypointRow(2);
+  await performAccessibilityAction(row, 'edit');
+  await pressButton('Cancel');
+  expect(row).toBeOnTheScreen();
 });
 
 it("raises the iPhone's panel with the adjust gesture", async () => {

@@ -45,6 +45,7 @@ describe('the recovery screen', () => {
     await services.storage.writeBackup({ savedAt: '2027-01-02T08:15:00Z', json: VALID_JSON });
     await startWithStoredJson(CORRUPT_JSON, services);
     await pressButton('Restore the last backup');
+    await pressAlertButton('Restore');
     expect(screen.getByText('Ionian in June')).toBeOnTheScreen();
   });
 
@@ -83,6 +84,12 @@ describe('a failed save', () => {
 
   it('is shown', async () => {
     await addDayWhileWritesFail();
+    expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
+  });
+
+  it('is shown on other screens too', async () => {
+    await addDayWhileWritesFail();
+    await pressButton('Voyages');
     expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
   });
 

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
 import { listPackTiles } from '../src/packs/packTiles';
 import { createTestServices, type TestServices } from './support/createTestServices';
 import { advanceTime, changeAppState, launchApp, pressButton } from './support/launchApp';
@@ -43,10 +42,8 @@ describe('a download', () => {
   });
 
   it('is announced when it is ready', async () => {
-    await launchAndDownload(100);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Virgin Islands, Detailed map ready, 1 MB',
-    );
+    const { services } = await launchAndDownload(100);
+    expect(services.screenReader.announceText).toHaveBeenLastCalledWith('Virgin Islands, Detailed map ready, 1 MB');
   });
 
   it('can be paused', async () => {

@@ -5,7 +5,6 @@ import type { DayRoute, Voyage } from '../domain/voyage';
 export type PlannedDay = DayRoute & {
   isoDate: string | null;
   calendar: DayCalendar | null;
-  /** At the stored speed. `useLiveSchedule` follows the slider. */
   schedule: DaySchedule;
   crossesLand: boolean;
   hasUncheckedLeg: boolean;

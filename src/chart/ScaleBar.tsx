@@ -28,7 +28,7 @@ const useStyles = createStyles((colors) => ({
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.iconGap,
     height: 20,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.capsule,

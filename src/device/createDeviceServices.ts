@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
-import { AccessibilityInfo, Appearance } from 'react-native';
+import { Appearance } from 'react-native';
 import { gazetteerPlaceNamer } from '../catalog';
 import { CoastlineChart } from '../chart/CoastlineChart';
 import type { Services } from '../services/Services';
@@ -13,6 +13,7 @@ import { playHaptic } from './haptics';
 import { AppleMap } from './map/AppleMap';
 import { createDevicePackServices } from './packServices';
 import { DatePicker, TimePicker } from './pickers';
+import { screenReader } from './screenReader';
 import { sharing } from './sharing';
 import { createSqliteStorage } from './sqliteStorage';
 
@@ -33,7 +34,7 @@ export function createDeviceServices(): Services {
     fileImport,
     placeNamer: gazetteerPlaceNamer,
     playHaptic,
-    focusScreenReader: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+    screenReader,
     setSystemAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     readAssetBytes,

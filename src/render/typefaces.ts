@@ -1,6 +1,7 @@
 import { Skia, type SkTypeface } from '@shopify/react-native-skia';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { SERIF_FONT_ASSETS, type SerifFamily } from '../ui/theme';
+import { useRequiredContext } from '../ui/useRequiredContext';
 
 export type Typefaces = Record<SerifFamily, SkTypeface>;
 
@@ -16,7 +17,5 @@ export async function loadTypefaces(readAssetBytes: (asset: number) => Promise<U
 export const TypefacesContext = createContext<Typefaces | null>(null);
 
 export function useTypefaces(): Typefaces {
-  const typefaces = use(TypefacesContext);
-  if (!typefaces) throw new Error('useTypefaces requires a TypefacesContext provider');
-  return typefaces;
+  return useRequiredContext(TypefacesContext, 'TypefacesContext');
 }

@@ -6,7 +6,7 @@ import type { PackServices } from '../packs/PackServices';
 import type { Settings } from '../store/schemas';
 import type { VoyageStorage } from '../store/VoyageStorage';
 import type { DisplaySettings } from '../ui/displaySettings';
-import type { FocusScreenReader } from '../ui/sheet/ModalLayer';
+import type { ScreenReader } from '../ui/screenReader';
 import type { Anchor } from '../ui/Touchable';
 
 export type MenuItem = { label: string; isDestructive?: boolean; isDisabled?: boolean; onSelect: () => void };
@@ -56,7 +56,7 @@ export type Services = PackServices & {
   fileImport: FileImport;
   placeNamer: PlaceNamer;
   playHaptic: (kind: HapticKind) => void;
-  focusScreenReader: FocusScreenReader;
+  screenReader: ScreenReader;
   /** Applies the appearance setting to system views: alerts, menus, pickers and the keyboard. */
   setSystemAppearance: (appearance: Settings['appearance']) => void;
   /** `asset` is an imported font or image. */

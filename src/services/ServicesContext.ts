@@ -1,10 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../ui/useRequiredContext';
 import type { Services } from './Services';
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices requires a ServicesContext provider');
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

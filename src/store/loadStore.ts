@@ -37,7 +37,7 @@ export async function loadStore(storage: VoyageStorage): Promise<LoadResult> {
   const result = parseStoredContent(json);
   if (result.status !== 'parsed') return { status: result.status, backup: await findRestorableBackup(storage) };
 
-  if (result.store.voyages.countInvalidRows() === 0) {
+  if (result.store.voyages.listInvalidRowIds().length === 0) {
     // A failed write leaves the previous backup intact, and must not keep valid voyages from opening.
     await storage.writeBackup({ savedAt: new Date().toISOString(), json }).catch(() => undefined);
   }

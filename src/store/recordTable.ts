@@ -10,7 +10,7 @@ export type RecordTable<Value> = {
   setRecord: (record: Value) => void;
   deleteRecord: (id: string) => void;
   listRecords: () => Value[];
-  countInvalidRows: () => number;
+  listInvalidRowIds: () => string[];
   subscribe: (listener: () => void) => () => void;
 };
 
@@ -50,7 +50,7 @@ export function createRecordTable<Value>(
   return {
     getRecord,
     listRecords,
-    countInvalidRows: () => store.getRowCount(tableId) - listRecords().length,
+    listInvalidRowIds: () => store.getRowIds(tableId).filter((id) => getRecord(id) === undefined),
     setRecord(record) {
       schema.assert(record);
       const id = getRecordId(record);

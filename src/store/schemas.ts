@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { sumBy } from '../domain/collections';
+import { coordinateSchema, latitudeSchema, longitudeSchema } from '../domain/geo/coordinateSchema';
 import {
   captionSchema,
   MAX_DAY_COUNT,
@@ -12,10 +13,6 @@ import {
 } from '../domain/voyage';
 
 // These schemas define storage format 1. A change that rejects a stored record needs a new format and a migration.
-
-const latitudeSchema = type('-90 <= number <= 90');
-const longitudeSchema = type('-180 <= number <= 180');
-const coordinateSchema = type({ lat: latitudeSchema, lon: longitudeSchema });
 
 const isParsableDate = (text: string) => !Number.isNaN(Date.parse(text));
 const timestampSchema = type(/^\d{4}-\d\d-\d\dT/).narrow(isParsableDate);

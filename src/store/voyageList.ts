@@ -59,3 +59,13 @@ export function deleteVoyage(store: AppStore, voyageId: string): void {
     ensureActiveVoyage(store);
   });
 }
+
+/** Moves each invalid row, unchanged, to a table that is saved but never opened. Backups then resume. */
+export function archiveInvalidVoyages({ tinybaseStore, voyages }: AppStore): void {
+  tinybaseStore.transaction(() => {
+    for (const rowId of voyages.listInvalidRowIds()) {
+      tinybaseStore.setRow('archivedVoyages', rowId, tinybaseStore.getRow('voyages', rowId));
+      voyages.deleteRecord(rowId);
+    }
+  });
+}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { sizes, spacing } from './theme';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from './screenReader';
 
 export function FieldError({ message }: { message: string }) {
   useAnnouncement(message);
@@ -18,6 +18,12 @@ export function FieldError({ message }: { message: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.iconGap,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.sm,
+  },
   message: { flexShrink: 1 },
 });

@@ -62,7 +62,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.iconGap,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.capsule,
   },

@@ -1,24 +1,24 @@
 import Slider from '@react-native-community/slider';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeSpeed, formatSpeed, type UnitSystem } from '../domain/format';
 import { MAX_SPEED_KNOTS, MIN_SPEED_KNOTS, snapSpeed, SPEED_STEP_KNOTS } from '../domain/voyage';
 import { IconButton } from './IconButton';
 import { Metric } from './Metric';
+import { ADJUST_ACTIONS } from './screenReader';
 import { SpeedScale } from './SpeedScale';
 import { Text } from './Text';
 import { sizes, spacing, useTheme } from './theme';
 import { useLayout } from './useLayout';
+import { useStableCallback } from './useStableCallback';
 
 /** The system thumb. Its centre stops half of this short of each end of the track. */
 const THUMB_SIZE = 28;
 const STEPPER_DIAMETER = 52;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-type SpeedSliderProps = {
-  accessibilityLabel: string;
-  caption?: string;
+type SpeedTrackProps = {
   speedKnots: number;
   unit: UnitSystem;
   /** Called at every step of a gesture. */
@@ -26,10 +26,43 @@ type SpeedSliderProps = {
   /** Called once, at the end of a gesture. */
   onCommit: (speedKnots: number) => void;
 };
+type SpeedSliderProps = SpeedTrackProps & { accessibilityLabel: string; caption?: string };
+
+/** The system slider moves its own thumb, so this does not render during a gesture. */
+const SpeedTrack = memo(function SpeedTrack({ speedKnots, unit, onPreview, onCommit }: SpeedTrackProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.flexible}>
+      <View style={styles.scale}>
+        <SpeedScale unit={unit} />
+      </View>
+      <Slider
+        testID="speed-slider"
+        minimumValue={MIN_SPEED_KNOTS}
+        maximumValue={MAX_SPEED_KNOTS}
+        step={SPEED_STEP_KNOTS}
+        value={speedKnots}
+        minimumTrackTintColor={colors.primaryFill}
+        maximumTrackTintColor={colors.separator}
+        onValueChange={(value) => onPreview(snapSpeed(value))}
+        onSlidingComplete={(value) => onCommit(snapSpeed(value))}
+        style={styles.slider}
+      />
+    </View>
+  );
+});
 
 /** The current speed beside its slider, which becomes a stepper at very large text sizes. */
 export function SpeedSlider({ accessibilityLabel, caption, speedKnots, unit, onPreview, onCommit }: SpeedSliderProps) {
-  const { colors } = useTheme();
+  const [speedAtGestureStart, setSpeedAtGestureStart] = useState<number | null>(null);
+  const handlePreview = useStableCallback((newSpeedKnots: number) => {
+    setSpeedAtGestureStart(speedAtGestureStart ?? speedKnots);
+    onPreview(newSpeedKnots);
+  });
+  const handleCommit = useStableCallback((newSpeedKnots: number) => {
+    setSpeedAtGestureStart(null);
+    onCommit(newSpeedKnots);
+  });
   const { isTextVeryLarge } = useLayout();
   const stepSpeed = (stepCount: number) => onCommit(snapSpeed(speedKnots + stepCount * SPEED_STEP_KNOTS));
   const metric = <Metric text={formatSpeed(speedKnots, unit)} />;
@@ -80,24 +113,12 @@ export function SpeedSlider({ accessibilityLabel, caption, speedKnots, unit, onP
         )}
         {metric}
       </View>
-      <View style={styles.flexible}>
-        <View style={styles.scale}>
-          <SpeedScale unit={unit} />
-        </View>
-        <Slider
-          testID="speed-slider"
-          minimumValue={MIN_SPEED_KNOTS}
-          maximumValue={MAX_SPEED_KNOTS}
-          step={SPEED_STEP_KNOTS}
-          value={speedKnots}
-          tapToSeek
-          minimumTrackTintColor={colors.primaryFill}
-          maximumTrackTintColor={colors.separator}
-          onValueChange={(value) => onPreview(snapSpeed(value))}
-          onSlidingComplete={(value) => onCommit(snapSpeed(value))}
-          style={styles.slider}
-        />
-      </View>
+      <SpeedTrack
+        speedKnots={speedAtGestureStart ?? speedKnots}
+        unit={unit}
+        onPreview={handlePreview}
+        onCommit={handleCommit}
+      />
     </View>
   );
 }

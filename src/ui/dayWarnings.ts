@@ -6,8 +6,14 @@ import type { PlannedDay } from '../catalog/plannedDay';
 
 export type DayWarning = { icon: IconGlyph; text: string; appliesTo: (day: PlannedDay) => boolean };
 
+export const LAND_WARNING: DayWarning = {
+  icon: TriangleAlert,
+  text: 'Leg crosses land',
+  appliesTo: ({ crossesLand }) => crossesLand,
+};
+
 export const DAY_WARNINGS: readonly DayWarning[] = [
-  { icon: TriangleAlert, text: 'Leg crosses land', appliesTo: ({ crossesLand }) => crossesLand },
+  LAND_WARNING,
   { icon: Sunrise, text: 'Before sunrise', appliesTo: ({ schedule }) => schedule.minutesBeforeSunrise > 0 },
   { icon: Moon, text: 'After sunset', appliesTo: ({ schedule }) => schedule.minutesAfterSunset > 0 },
   {

@@ -13,7 +13,7 @@ const ARC_SAMPLE_INTERVAL_MINUTES = 20;
 export type TimeSpan = { start: number; end: number };
 
 /** Joins the legs that have no time ashore between them. */
-export function listUnderwaySpans(legTimes: readonly LegTimes[]): TimeSpan[] {
+function listUnderwaySpans(legTimes: readonly LegTimes[]): TimeSpan[] {
   const spans: TimeSpan[] = [];
   for (const [index, { startMinuteOfDay, arrivalMinuteOfDay }] of legTimes.entries()) {
     const currentSpan = spans.at(-1);
@@ -64,7 +64,7 @@ export function buildDaylightPaths(
   const traceSailingBars = (spans: TimeSpan[]) => spans.map((span) => traceBar(span, SAILING_BAR)).join('');
 
   const passage = [{ start: departureMinuteOfDay, end: arrivalMinuteOfDay ?? departureMinuteOfDay }];
-  const underwayByDay = clipSpans(listUnderwaySpans(legTimes), daylight);
+  const daylightUnderwaySpans = clipSpans(listUnderwaySpans(legTimes), daylight);
   const darkSpans = [
     ...clipSpans(passage, { ...range, end: daylight.start }),
     ...clipSpans(passage, { ...range, start: daylight.end }),
@@ -74,10 +74,10 @@ export function buildDaylightPaths(
     dayTrack: traceBar(daylight, TRACK),
     sunArc: traceArc(daylight),
     sunArea: traceAreaUnderArc(daylight),
-    underwayArcs: underwayByDay.map(traceArc).join(''),
-    underwayAreas: underwayByDay.map(traceAreaUnderArc).join(''),
+    underwayArcs: daylightUnderwaySpans.map(traceArc).join(''),
+    underwayAreas: daylightUnderwaySpans.map(traceAreaUnderArc).join(''),
     passageBar: traceSailingBars(clipSpans(passage, daylight)),
-    underwayBars: traceSailingBars(underwayByDay),
+    underwayBars: traceSailingBars(daylightUnderwaySpans),
     darkBars: traceSailingBars(darkSpans),
   };
 }

@@ -1,10 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { CoastlineChart } from '../../src/chart/CoastlineChart';
-import {
-  MAP_READY_TIMEOUT_MS,
-  OFFLINE_DEBOUNCE_MS,
-  ONLINE_DEBOUNCE_MS,
-} from '../../src/features/planner/chart/useChartSource';
+import { MAP_READY_TIMEOUT_MS } from '../../src/features/planner/chart/useChartSource';
+import { OFFLINE_DEBOUNCE_MS, ONLINE_DEBOUNCE_MS } from '../../src/features/planner/chart/useDebouncedConnectivity';
 import { getSettings } from '../../src/store/appStore';
 import { fireMapEvent, getLastMapRegion, getMapPin, stubMapCommands } from '../support/appleMap';
 import { createTestServices } from '../support/createTestServices';

@@ -14,7 +14,7 @@ import {
   withinDayCard,
 } from '../support/planner';
 import { chooseMenuItem, listEnabledMenuLabels } from '../support/systemDialogs';
-import { buildVoyage } from '../support/voyageBuilders';
+import { buildLoopVoyage, buildVoyage } from '../support/voyageBuilders';
 
 const BASE = { ...buildSeaPosition(0), name: 'Base' };
 const STOP_A = { ...buildSeaPosition(10), name: 'A' };
@@ -169,6 +169,43 @@ describe('the day menu', () => {
     await launchLoop({ selectedDayNumber: 3 });
     await pressButton('Day menu');
     expect(listEnabledMenuLabels()).toEqual(['Insert day after', 'Delete day', 'Cancel']);
+  });
+});
+
+describe('undo', () => {
+  it.each(['Insert day after', 'Delete day'])('of %s selects the day that was selected before it', async (label) => {
+    await launchLoop({ selectedDayNumber: 2 });
+    await pressButton('Day menu');
+    await chooseMenuItem(label);
+    await pressButton('Undo last edit');
+    expect(screen.getByRole('button', { name: /^Day 2, B/ })).toBeExpanded();
+  });
+
+  it('ends the move of a waypoint that it removes', async () => {
+    await launchLoop();
+    await tapMap(buildSeaPosition(20));
+    await pressButton(/^Waypoint 3,/);
+    await pressButton('Move');
+    await pressButton('Undo last edit');
+    expect(screen.queryByText('Tap the chart or drag the pin')).toBeNull();
+  });
+});
+
+describe('a 61st day', () => {
+  async function addDayAtLimit() {
+    const app = await launchPlanner({ voyages: [buildLoopVoyage({ waypointCount: 2, dayCount: 60 })] });
+    await pressButton('Add day');
+    return app;
+  }
+
+  it('is refused with a message', async () => {
+    await addDayAtLimit();
+    expect(screen.getByText('Day limit reached (60)')).toBeOnTheScreen();
+  });
+
+  it('plays the warning haptic', async () => {
+    const { services } = await addDayAtLimit();
+    expect(services.playHaptic).toHaveBeenLastCalledWith('warning');
   });
 });
 

@@ -5,6 +5,7 @@ import { advanceTime, pressButton } from '../support/launchApp';
 import {
   buildSeaPosition,
   forceQuitAndRelaunch,
+  getWaypointRow,
   launchPlanner,
   readSavedVoyage,
   slideSpeed,
@@ -68,7 +69,7 @@ it('delays the next arrival by the time ashore', async () => {
   await tapPin(2);
   fireEvent.press(screen.getByRole('radio', { name: '2 hours' }));
   await pressButton('Save');
-  expect(screen.getByTestId('day-card')).toHaveTextContent(/10:302 h ashore.*13:30/);
+  expect(getWaypointRow(3)).toHaveAccessibleName(/arrive 13:30$/);
 });
 
 describe('the return to base', () => {
@@ -113,6 +114,7 @@ describe('land', () => {
   });
 
   it("shows a busy state before it builds a region's mesh", async () => {
+    // Meshes are cached per module, so no other test of this file may route in the Seychelles.
     const maheCrossing = [
       { lat: -4.64, lon: 55.49 },
       { lat: -4.61, lon: 55.42 },

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 import MapView from 'react-native-maps';
@@ -19,6 +19,7 @@ import { advanceTime, changeAppState, IPHONE_WINDOW, pressButton, startApp } fro
 import {
   buildSeaPosition,
   forceQuitAndRelaunch,
+  getWaypointRow,
   isInsideRegion,
   launchPlanner,
   readSavedVoyage,
@@ -82,7 +83,8 @@ describe('tapping the chart', () => {
     await launchPlanner({ voyages: [buildVoyage([[0, 5, 10].map((northingNm) => buildSeaPosition(northingNm))])] });
     await pressButton('Add day');
     await tapMap(buildSeaPosition(17));
-    expect(screen.getByTestId('day-card')).toHaveTextContent(/Day 2.*WP 3.*WP 47\.0 nm · 000°/);
+    expect(getWaypointRow(3)).toHaveAccessibleName('Waypoint 3, WP 3, start of day 2');
+    expect(getWaypointRow(4)).toHaveAccessibleName(/7.0 nautical miles/);
   });
 
   it('refuses a 101st waypoint with a message', async () => {
@@ -109,7 +111,8 @@ describe('the speed slider', () => {
   it('re-times every day before it is released', async () => {
     await launchPlanner({ voyages: [buildThreeDayVoyage({ speedKnots: 5 })] });
     slideSpeed(10);
-    expect(screen.getByTestId('day-list')).toHaveTextContent(/10\.0 nm1 h 0 m.*20\.0 nm2 h 0 m.*30\.0 nm3 h 0 m/);
+    const dayTimes = within(screen.getByTestId('day-list')).getAllByText(/^\d h \d+ m$/);
+    expect(dayTimes.map(({ props }) => props.children)).toEqual(['1 h 0 m', '2 h 0 m', '3 h 0 m']);
   });
 
   it('makes one undo step of a gesture', async () => {
@@ -207,7 +210,7 @@ describe('after a force-quit', () => {
     expect(screen.getByRole('button', { name: /^Day 2, 1 leg/ })).toBeExpanded();
   });
 
-  it('the camera is on the voyage although it was left elsewhere', async () => {
+  it('the camera is on the voyage although it was left on the Virgin Islands', async () => {
     await plotTwoDaysAndRelaunch();
     expect(positions.filter((position) => !isInsideRegion(getLastMapRegion(), position))).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { listWaypoints } from '../../src/domain/voyage';
 import { getLastMapRegion } from '../support/appleMap';
 import { pressButton } from '../support/launchApp';
@@ -47,9 +47,15 @@ it('applies the waypoint limit', async () => {
 
 it.each([
   ['Atlantis', 'No places match “Atlantis”'],
-  ['43.5', /^That position can't be read/],
+  ['43.5', /^Type latitude, then longitude/],
   ['93.5, 16', 'Latitude must be between 90° S and 90° N.'],
 ])('explains why "%s" has no result', async (query, expectedMessage) => {
   await launchSearch(query);
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('reports an unreadable position once it is submitted', async () => {
+  await launchSearch('43.5');
+  fireEvent(screen.getByLabelText('Place or position'), 'submitEditing');
+  expect(screen.getByText(/^That position can't be read/)).toBeOnTheScreen();
 });

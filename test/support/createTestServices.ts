@@ -35,7 +35,7 @@ export function createTestServices() {
     placeNamer: createFakePlaceNamer(),
     playHaptic: jest.fn(),
     setSystemAppearance: jest.fn(),
-    focusScreenReader: jest.fn(),
+    screenReader: { focusView: jest.fn(), announceText: jest.fn() },
     readAssetBytes: readTestAssetBytes,
     DatePicker,
     TimePicker,

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { noteSchema, voyageNameSchema, waypointNameSchema } from '../../domain/voyage';
-import { coordinateSchema } from '../coordinateSchema';
+import { coordinateSchema } from '../../domain/geo/coordinateSchema';
 import { readItineraryFiles } from './itineraryFiles';
 
 const stopSchema = coordinateSchema.merge({

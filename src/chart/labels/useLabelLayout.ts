@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createViewport, type Camera, type Insets } from '../../domain/geo';
 import type { ChartViewProps } from '../ChartViewProps';
@@ -22,13 +22,17 @@ export function useLabelLayout(
 ): LabelLayout {
   const fontScale = useChartFontScale();
   const safeArea = useSafeAreaInsets();
+  // An edit shows its pin and line first, and its labels in a background render. Labels follow an active pin at once,
+  // because a drag would keep interrupting that render.
+  const deferredScene = useDeferredValue(scene);
+  const labelledScene = scene.pins.some((pin) => pin.isActive) ? scene : deferredScene;
   return useMemo(() => {
     const viewport = createViewport(settledCamera, size);
-    return placeLabels(scene, {
+    return placeLabels(labelledScene, {
       viewport,
       coveredInsets: mergeInsets(coveredInsets, safeArea),
       controlRects,
       fontScale,
     });
-  }, [scene, settledCamera, size, coveredInsets, safeArea, controlRects, fontScale]);
+  }, [labelledScene, settledCamera, size, coveredInsets, safeArea, controlRects, fontScale]);
 }

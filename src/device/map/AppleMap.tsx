@@ -8,6 +8,7 @@ import { useActiveDraggedPin } from '../../chart/pins/useActiveDraggedPin';
 import { useDeferredPinNumbers } from '../../chart/pins/useDeferredPinNumbers';
 import type { ScenePin } from '../../chart/scene/buildChartScene';
 import { pickCoordinate, type Coordinate } from '../../domain/geo';
+import { CHART_THEMES } from '../../render/chartThemes';
 import { sizes, spacing, useTheme } from '../../ui/theme';
 import { useStableCallback } from '../../ui/useStableCallback';
 import { LabelMarker } from './LabelMarker';
@@ -31,7 +32,7 @@ const FIXED_MAP_PROPS: MapViewProps = {
 export function AppleMap(parentProps: OnlineMapProps) {
   const props = useActiveDraggedPin(parentProps);
   const { scene, size, coveredInsets, mapStyle, onPress, onPinPress, onPinDragStart, onPinDrag, onPinDragEnd } = props;
-  const { scheme, colors } = useTheme();
+  const { scheme } = useTheme();
   const mapRef = useRef<MapView>(null);
   const frame = useMapFrame(size, coveredInsets);
   const { initialRegion, settledCamera, handleMapReady, handleRegionChangeComplete } = useMapCamera(
@@ -62,8 +63,9 @@ export function AppleMap(parentProps: OnlineMapProps) {
     else onPinPress(label.waypointId);
   });
 
+  // The background shows behind the sheet's corners, and below the map while the sheet is dragged down.
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: CHART_THEMES[scheme].sea }]}>
       <MapView
         {...FIXED_MAP_PROPS}
         ref={mapRef}

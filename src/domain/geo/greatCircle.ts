@@ -25,34 +25,36 @@ export function calculatePathDistanceNm(path: readonly Coordinate[]): number {
 
 /** Initial true bearing, unrounded, from 0 up to but excluding 360. */
 export function calculateBearingDeg(from: Coordinate, to: Coordinate): number {
-  const fromLat = from.lat * RADIANS_PER_DEGREE;
-  const toLat = to.lat * RADIANS_PER_DEGREE;
-  const deltaLon = (to.lon - from.lon) * RADIANS_PER_DEGREE;
-  const bearing = Math.atan2(
-    Math.sin(deltaLon) * Math.cos(toLat),
-    Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(deltaLon),
+  const fromLatRadians = from.lat * RADIANS_PER_DEGREE;
+  const toLatRadians = to.lat * RADIANS_PER_DEGREE;
+  const deltaLonRadians = (to.lon - from.lon) * RADIANS_PER_DEGREE;
+  const bearingRadians = Math.atan2(
+    Math.sin(deltaLonRadians) * Math.cos(toLatRadians),
+    Math.cos(fromLatRadians) * Math.sin(toLatRadians) -
+      Math.sin(fromLatRadians) * Math.cos(toLatRadians) * Math.cos(deltaLonRadians),
   );
   // Floating-point error must not turn due north into 359.999….
-  return Math.abs(bearing) < BEARING_EPSILON_RADIANS ? 0 : (bearing / RADIANS_PER_DEGREE + 360) % 360;
+  return Math.abs(bearingRadians) < BEARING_EPSILON_RADIANS ? 0 : (bearingRadians / RADIANS_PER_DEGREE + 360) % 360;
 }
 
 /** Returns the position `distanceNm` from `from` along the great circle that starts on `bearingDeg`. */
 export function calculateDestination(from: Coordinate, bearingDeg: number, distanceNm: number): Coordinate {
-  const fromLat = from.lat * RADIANS_PER_DEGREE;
-  const bearing = bearingDeg * RADIANS_PER_DEGREE;
-  const arc = distanceNm / EARTH_RADIUS_NM;
+  const fromLatRadians = from.lat * RADIANS_PER_DEGREE;
+  const bearingRadians = bearingDeg * RADIANS_PER_DEGREE;
+  const arcRadians = distanceNm / EARTH_RADIUS_NM;
   const sinLat = clampNumber(
-    Math.sin(fromLat) * Math.cos(arc) + Math.cos(fromLat) * Math.sin(arc) * Math.cos(bearing),
+    Math.sin(fromLatRadians) * Math.cos(arcRadians) +
+      Math.cos(fromLatRadians) * Math.sin(arcRadians) * Math.cos(bearingRadians),
     -1,
     1,
   );
-  const deltaLon = Math.atan2(
-    Math.sin(bearing) * Math.sin(arc) * Math.cos(fromLat),
-    Math.cos(arc) - Math.sin(fromLat) * sinLat,
+  const deltaLonRadians = Math.atan2(
+    Math.sin(bearingRadians) * Math.sin(arcRadians) * Math.cos(fromLatRadians),
+    Math.cos(arcRadians) - Math.sin(fromLatRadians) * sinLat,
   );
   return {
     lat: Math.asin(sinLat) / RADIANS_PER_DEGREE,
-    lon: normalizeLongitude(from.lon + deltaLon / RADIANS_PER_DEGREE),
+    lon: normalizeLongitude(from.lon + deltaLonRadians / RADIANS_PER_DEGREE),
   };
 }
 

@@ -35,7 +35,7 @@ function countMinutesBetween(earlierEpochMs: number, laterEpochMs: number): numb
   return Math.max(Math.round(laterEpochMs / MS_PER_MINUTE) - Math.round(earlierEpochMs / MS_PER_MINUTE), 0);
 }
 
-function measureDarkness(calendar: DayCalendar | null, elapsedMinutes: number) {
+function calculateMinutesOutsideDaylight(calendar: DayCalendar | null, elapsedMinutes: number) {
   if (calendar?.daylight.kind !== 'normal' || elapsedMinutes === 0)
     return { minutesBeforeSunrise: 0, minutesAfterSunset: 0 };
   const { sunrise, sunset } = calendar.daylight;
@@ -71,6 +71,6 @@ export function buildDaySchedule(dayRoute: DayRoute, calendar: DayCalendar | nul
     arrivalMinuteOfDay: legTimes.at(-1)?.arrivalMinuteOfDay ?? null,
     legTimes,
     daylight: calendar?.daylight ?? null,
-    ...measureDarkness(calendar, elapsedMinutes),
+    ...calculateMinutesOutsideDaylight(calendar, elapsedMinutes),
   };
 }

@@ -6,7 +6,7 @@ import { truncateToCodePoints } from './userText';
 
 export const DEFAULT_VOYAGE_NAME = 'Untitled voyage';
 export const DEFAULT_SPEED_KNOTS = 6;
-export const DEFAULT_DEPARTURE_MINUTE_OF_DAY = 9 * 60 + 30;
+const DEFAULT_DEPARTURE_MINUTE_OF_DAY = 9 * 60 + 30;
 const ID_LENGTH = 12;
 const COPY_SUFFIX = ' copy';
 

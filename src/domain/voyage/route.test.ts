@@ -95,9 +95,13 @@ describe('detours', () => {
     expect(refreshDetours(voyage, findNoDetour).voyage).toBe(voyage);
   });
 
-  it('are removed and reported when the recalculation fails', () => {
+  it('are removed when the recalculation fails', () => {
     const result = refreshDetours(moveWaypoint(voyage, 'B', C), findNoDetour);
-    expect([listWaypoints(result.voyage)[1].detour, result.failures]).toEqual([null, ['notFound']]);
+    expect(listWaypoints(result.voyage)[1].detour).toBeNull();
+  });
+
+  it('report why the recalculation failed', () => {
+    expect(refreshDetours(moveWaypoint(voyage, 'B', C), findNoDetour).failures).toEqual(['notFound']);
   });
 
   it('cover both halves of a split leg', () => {

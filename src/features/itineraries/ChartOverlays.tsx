@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   overlays: {
     position: 'absolute',
     alignItems: 'flex-start',
-    gap: 6,
+    gap: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
     pointerEvents: 'box-none',

@@ -23,7 +23,8 @@ const FIT_PADDING_RATIO = 0.17;
 const CAMERA_DURATION_MS = 600;
 
 const ignoreEvent = () => undefined;
-const READ_ONLY_HANDLERS = {
+const READ_ONLY_PROPS = {
+  isReadOnly: true,
   onPress: ignoreEvent,
   onPinPress: ignoreEvent,
   onPinDragStart: ignoreEvent,
@@ -76,7 +77,7 @@ export function ItineraryChart({ route, selectedDay, coveredWidth }: ItineraryCh
         isOnline={isOnline}
         loadRasterTile={null}
         onCameraSettle={setSettledCamera}
-        {...READ_ONLY_HANDLERS}
+        {...READ_ONLY_PROPS}
       />
       <ChartOverlays camera={settledCamera} insets={coveredInsets} />
     </View>

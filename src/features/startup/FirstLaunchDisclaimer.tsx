@@ -36,11 +36,11 @@ const RAYS_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
   return `M${formatPoint(135)}L${formatPoint(400)}`;
 }).join('');
 
-function Frontispiece() {
+function DisclaimerIllustration() {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.frontispiece}>
+    <View aria-hidden style={styles.illustration}>
       <Svg
         width="100%"
         height="100%"
@@ -72,7 +72,7 @@ export function FirstLaunchDisclaimer() {
     >
       <View style={[styles.card, cardStyle]}>
         <ScrollView alwaysBounceVertical={false}>
-          <Frontispiece />
+          <DisclaimerIllustration />
           <View style={styles.statements}>
             <Text accessibilityRole="header" variant="display" style={styles.title}>
               For planning,{'\n'}
@@ -107,7 +107,7 @@ const useStyles = createStyles((colors) => ({
   card: { flexShrink: 1, overflow: 'hidden', borderCurve: 'continuous', backgroundColor: colors.surface },
   dialog: { width: 460, borderRadius: radii.sheet },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  frontispiece: {
+  illustration: {
     height: 240,
     alignItems: 'center',
     justifyContent: 'center',

@@ -54,14 +54,10 @@ export function RecoveryScreen({ failure, onReload }: { failure: LoadFailure; on
   const exportData = (anchor: Anchor) =>
     runAction(async () => sharing.shareFile(await storage.exportStoredData(), anchor), "Couldn't export the file.");
 
-  async function confirmEmptyStart() {
-    const isConfirmed = await dialogs.confirmAction({
-      title: 'Start with no voyages?',
-      message:
-        "The unreadable file stays on this device, but the app won't offer it again. Export it first to keep a copy.",
-      confirmLabel: 'Start again',
-    });
-    if (isConfirmed) await replaceData(createAppStore());
+  async function confirmReplacement(title: string, confirmLabel: string, store: AppStore) {
+    const message =
+      "The current file stays on this device, but the app won't offer it again. Export it first to keep a copy.";
+    if (await dialogs.confirmAction({ title, message, confirmLabel })) await replaceData(store);
   }
 
   return (
@@ -82,7 +78,7 @@ export function RecoveryScreen({ failure, onReload }: { failure: LoadFailure; on
             variant="raised"
             size="large"
             isDisabled={isBusy}
-            onPress={() => replaceData(backup.store)}
+            onPress={() => confirmReplacement('Restore the last backup?', 'Restore', backup.store)}
           />
           <Text variant="footnote" color="textSecondary" style={styles.backupSummary}>
             {formatBackupSummary(backup)}
@@ -104,7 +100,7 @@ export function RecoveryScreen({ failure, onReload }: { failure: LoadFailure; on
           variant="plain"
           color="textSecondary"
           isDisabled={isBusy}
-          onPress={confirmEmptyStart}
+          onPress={() => confirmReplacement('Start with no voyages?', 'Start again', createAppStore())}
         />
       )}
       {errorMessage !== null && <FieldError message={errorMessage} />}

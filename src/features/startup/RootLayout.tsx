@@ -1,32 +1,32 @@
-import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TypefacesContext } from '../../render/typefaces';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../store/hooks';
-import { DisplaySettingsContext, useDisplaySettings } from '../../ui/displaySettings';
-import { FocusScreenReaderContext } from '../../ui/sheet/ModalLayer';
+import { DisplaySettingsContext } from '../../ui/displaySettings';
+import { ScreenReaderContext } from '../../ui/screenReader';
 import { ToastProvider } from '../../ui/toast/ToastProvider';
 import { useObservable } from '../../ui/useObservable';
 import { AppearanceProvider } from './AppearanceProvider';
 import { FirstLaunchDisclaimer } from './FirstLaunchDisclaimer';
 import { PackProvider } from './PackProvider';
 import { RecoveryScreen } from './RecoveryScreen';
+import { ScreenStack } from './ScreenStack';
 import { StoreProvider } from './StoreProvider';
 import { useFontLoading } from './useFontLoading';
-import { useInvalidVoyageToast } from './useInvalidVoyageToast';
+import { useInvalidVoyageToast, useSaveFailureToast } from './useStorageToasts';
 import { useStoreLoading } from './useStoreLoading';
 
 function Screens() {
   const appearance = useSetting('appearance');
   const hasAcceptedDisclaimer = useSetting('hasAcceptedDisclaimer');
-  const { isMotionReduced } = useDisplaySettings();
   useInvalidVoyageToast();
+  useSaveFailureToast();
   return (
     <AppearanceProvider appearance={appearance}>
       <PackProvider>
-        <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }} />
+        <ScreenStack />
       </PackProvider>
       {!hasAcceptedDisclaimer && <FirstLaunchDisclaimer />}
     </AppearanceProvider>
@@ -49,7 +49,7 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView testID="app-root">
       <DisplaySettingsContext value={displaySettings}>
-        <FocusScreenReaderContext value={services.focusScreenReader}>
+        <ScreenReaderContext value={services.screenReader}>
           <TypefacesContext value={typefaces}>
             <ToastProvider>
               {loadResult.status === 'loaded' ? (
@@ -63,7 +63,7 @@ export function RootLayout() {
               )}
             </ToastProvider>
           </TypefacesContext>
-        </FocusScreenReaderContext>
+        </ScreenReaderContext>
       </DisplaySettingsContext>
     </GestureHandlerRootView>
   );

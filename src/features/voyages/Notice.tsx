@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, radii, spacing } from '../../ui/theme';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useAnnouncement } from '../../ui/screenReader';
 
 /** Below this width for the message, the button wraps under it. */
 const MIN_MESSAGE_WIDTH = 240;

@@ -10,7 +10,7 @@ function formatPolarPoint(bearingDeg: number, radius: number): string {
   return `${(radius * Math.sin(bearing)).toFixed(2)} ${(-radius * Math.cos(bearing)).toFixed(2)}`;
 }
 
-function repeatAround(count: number, firstBearingDeg: number, trace: (bearingDeg: number) => string): string {
+function traceRadialCopies(count: number, firstBearingDeg: number, trace: (bearingDeg: number) => string): string {
   return Array.from({ length: count }, (_, index) => trace(firstBearingDeg + (index * 360) / count)).join('');
 }
 
@@ -35,7 +35,7 @@ const POINT_TIERS = [
 
 function traceHalfPoints(side: 1 | -1): string {
   return POINT_TIERS.map((tier) =>
-    repeatAround(tier.count, tier.firstBearingDeg, (bearingDeg) => {
+    traceRadialCopies(tier.count, tier.firstBearingDeg, (bearingDeg) => {
       const shoulder = formatPolarPoint(bearingDeg + side * tier.shoulderDeg, tier.shoulderRadius);
       return `M${formatPolarPoint(bearingDeg, tier.rootRadius)}L${formatPolarPoint(bearingDeg, tier.tipRadius)}L${shoulder}Z`;
     }),
@@ -46,7 +46,7 @@ export const ROSE_FILL_PATH = traceHalfPoints(1);
 
 export const ROSE_STROKE_PATH = [
   ...[ROSE_RADIUS, 75, 70].map(traceCircle),
-  repeatAround(72, 0, traceTick),
+  traceRadialCopies(72, 0, traceTick),
   traceHalfPoints(1),
   traceHalfPoints(-1),
 ].join('');

@@ -1,11 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeInView } from '../FadeInView';
-import { createStyles, radii, shadows, spacing } from '../theme';
+import { addHairline, createStyles, radii, shadows, spacing } from '../theme';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 import { Grabber } from './Grabber';
 import type { SheetFrameProps } from './PopoverFrame';
+
+const GRABBER_HIT_SLOP = { top: 28 };
+const MIN_DISMISS_DISTANCE = 60;
 
 export function BottomSheetFrame({
   isTall,
@@ -16,42 +20,46 @@ export function BottomSheetFrame({
   const styles = useStyles();
   const windowSize = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
+  const paddingBottom = Math.max(safeArea.bottom, useKeyboardHeight());
   const maxHeight = windowSize.height - safeArea.top - spacing.xs;
-  const swipeDownGesture = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onSwipeDown);
+
+  const dragDistance = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragDistance.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => {
+      // The sheet slides back in either case, since an invalid form stays open.
+      dragDistance.set(withTiming(0));
+      if (translationY >= MIN_DISMISS_DISTANCE) onSwipeDown();
+    });
+
   return (
     <FadeInView
       durationMs={240}
       riseDistance={80}
       onLayout={({ nativeEvent }) => onFrameChange?.(nativeEvent.layout)}
-      style={[
-        styles.sheet,
-        { maxHeight, paddingBottom: Math.max(safeArea.bottom, keyboardHeight) },
-        isTall && { height: maxHeight },
-      ]}
+      style={styles.position}
     >
-      <GestureDetector gesture={swipeDownGesture}>
-        <View collapsable={false}>
-          <Grabber />
-        </View>
-      </GestureDetector>
-      {children}
+      <Animated.View style={[styles.sheet, { maxHeight, paddingBottom }, isTall && { height: maxHeight }, dragStyle]}>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} hitSlop={GRABBER_HIT_SLOP}>
+            <Grabber />
+          </View>
+        </GestureDetector>
+        {children}
+      </Animated.View>
     </FadeInView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  position: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   sheet: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderCurve: 'continuous',
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: shadows.panel,
+    boxShadow: addHairline(shadows.panel, colors.border),
   },
 }));

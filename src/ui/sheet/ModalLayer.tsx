@@ -1,11 +1,7 @@
-import { createContext, use, useEffect, useRef, type PropsWithChildren } from 'react';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useScreenReader } from '../screenReader';
 import type { Anchor } from '../Touchable';
-
-/** Moves the screen reader to `view`, or to the first element inside it. */
-export type FocusScreenReader = (view: View) => void;
-
-export const FocusScreenReaderContext = createContext<FocusScreenReader>(() => undefined);
 
 type ModalLayerProps = PropsWithChildren<{ anchor?: Anchor; onDismiss: () => void }>;
 
@@ -14,15 +10,15 @@ type ModalLayerProps = PropsWithChildren<{ anchor?: Anchor; onDismiss: () => voi
  * The layer takes the screen reader's focus on mount and returns it to `anchor` on unmount.
  */
 export function ModalLayer({ anchor = null, onDismiss, children }: ModalLayerProps) {
-  const focusScreenReader = use(FocusScreenReaderContext);
+  const { focusView } = useScreenReader();
   const layerRef = useRef<View>(null);
 
   useEffect(() => {
-    if (layerRef.current) focusScreenReader(layerRef.current);
+    if (layerRef.current) focusView(layerRef.current);
     return () => {
-      if (anchor) focusScreenReader(anchor);
+      if (anchor) focusView(anchor);
     };
-  }, [anchor, focusScreenReader]);
+  }, [anchor, focusView]);
 
   return (
     <View

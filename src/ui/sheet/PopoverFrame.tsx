@@ -12,18 +12,20 @@ const TALL_POPOVER_HEIGHT = 560;
 
 export type SheetFrameProps = PropsWithChildren<{
   anchor: Anchor;
+  /** In window coordinates. Used where the popover belongs to something that is not a view, such as a pin. */
+  fallbackAnchorFrame?: Rect;
   /** Gives the sheet a fixed height, for content whose length changes while the user types. */
   isTall?: boolean;
   /** Reports the frame in window coordinates. Must be referentially stable. */
   onFrameChange?: (frame: Rect) => void;
 }>;
 
-export function PopoverFrame({ anchor, isTall, onFrameChange, children }: SheetFrameProps) {
+export function PopoverFrame({ anchor, fallbackAnchorFrame, isTall, onFrameChange, children }: SheetFrameProps) {
   const styles = useStyles();
   const windowSize = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const [anchorFrame, setAnchorFrame] = useState<Rect | null>(null);
+  const [anchorFrame, setAnchorFrame] = useState(fallbackAnchorFrame ?? null);
   const [height, setHeight] = useState(0);
 
   useLayoutEffect(() => {

@@ -2,13 +2,16 @@ import { clampNumber, type Point, type Rect, type Size } from '../../domain/geo'
 
 const ANCHOR_GAP = 16;
 
-/** Centres the popover on the left of `anchorFrame`, or else hangs it below. Without an anchor it is centred. */
+/** Tries the left of `anchorFrame`, then below one near the top, then its right. Without an anchor the popover is centred. */
 function findPreferredPosition(size: Size, anchorFrame: Rect | null, bounds: Rect): Point {
   if (!anchorFrame)
     return { x: bounds.x + (bounds.width - size.width) / 2, y: bounds.y + (bounds.height - size.height) / 2 };
   const leftX = anchorFrame.x - ANCHOR_GAP - size.width;
-  if (leftX >= bounds.x) return { x: leftX, y: anchorFrame.y + (anchorFrame.height - size.height) / 2 };
-  return { x: anchorFrame.x, y: anchorFrame.y + anchorFrame.height + ANCHOR_GAP / 2 };
+  const centeredY = anchorFrame.y + (anchorFrame.height - size.height) / 2;
+  const belowY = anchorFrame.y + anchorFrame.height + ANCHOR_GAP / 2;
+  if (leftX >= bounds.x) return { x: leftX, y: centeredY };
+  if (belowY < bounds.y + bounds.height / 3) return { x: anchorFrame.x, y: belowY };
+  return { x: anchorFrame.x + anchorFrame.width + ANCHOR_GAP, y: centeredY };
 }
 
 /** Returns the top left corner of a popover of `size` that stays inside `bounds`. */

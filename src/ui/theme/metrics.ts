@@ -1,4 +1,4 @@
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xxs: 2, xs: 4, iconGap: 6, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = {
   chip: 9,
@@ -31,3 +31,8 @@ export const shadows = {
   panel: '0 10px 34px rgba(11, 21, 31, 0.2)',
   toast: '0 8px 24px rgba(11, 21, 31, 0.3)',
 } as const;
+
+/** Outlines a surface through its shadow, which unlike a border takes no room from the content. */
+export function addHairline(shadow: string, color: string): string {
+  return `0 0 0 0.5px ${color}, ${shadow}`;
+}

@@ -4,7 +4,7 @@ import { Icon, type IconGlyph } from '../Icon';
 import { Text } from '../Text';
 import { createStyles, radii, shadows, sizes, spacing, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../screenReader';
 import { useLayout } from '../useLayout';
 
 export type MessageAction = { label: string; onPress: () => void };

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { use } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import { MessagePill } from './MessagePill';
@@ -23,11 +23,11 @@ export function VisibleToast() {
   );
 }
 
-/** Positions the toast at the bottom of a screen. `style` overrides the position. */
-export function ToastOutlet({ style }: { style?: StyleProp<ViewStyle> }) {
+/** Positions the toast at the bottom of a screen. */
+export function ToastOutlet() {
   const safeArea = useSafeAreaInsets();
   return (
-    <View style={[styles.outlet, style ?? { bottom: safeArea.bottom + spacing.xl }]}>
+    <View style={[styles.outlet, { bottom: safeArea.bottom + spacing.xl }]}>
       <VisibleToast />
     </View>
   );

@@ -1,5 +1,6 @@
-import { createContext, use, useCallback, useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { createContext, useCallback, useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import type { IconGlyph } from '../Icon';
+import { useRequiredContext } from '../useRequiredContext';
 import type { Message } from './MessagePill';
 
 const DURATION_MS = 3000;
@@ -39,7 +40,5 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 export function useShowToast(): ShowToast {
-  const showToast = use(ShowToastContext);
-  if (!showToast) throw new Error('useShowToast requires a ToastProvider');
-  return showToast;
+  return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }

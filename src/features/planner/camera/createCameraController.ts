@@ -58,6 +58,8 @@ export function createCameraController(store: AppStore, initialEnvironment: Came
   }
 
   const getViewport = () => createViewport(camera.getValue(), layout.size);
+  const getPinFrame = (coordinate: Coordinate) =>
+    createCenteredRect(convertCoordinateToScreen(coordinate, getViewport()), ACTIVE_PIN_SIZE);
   const buildActiveRoute = () => buildRoute(getActiveVoyage(store).days);
   const findDayRoute = (dayId: string) => buildActiveRoute().days.find(({ day }) => day.id === dayId);
 
@@ -65,6 +67,7 @@ export function createCameraController(store: AppStore, initialEnvironment: Came
     /** The camera at rest, or the target of the move in progress. */
     camera,
     getViewport,
+    getPinFrame,
     getVisibleCenter: () => getVisibleCenter(camera.getValue(), layout),
     flyIn: () => moveCamera(launchCamera, FLY_IN_DURATION_MS),
     fitVoyage: () => fitRoute(buildActiveRoute()),
@@ -80,9 +83,9 @@ export function createCameraController(store: AppStore, initialEnvironment: Came
     },
     /** Pans only when the pin at `coordinate` is off the visible chart or under `coveringFrame`. */
     uncoverPin(coordinate: Coordinate, coveringFrame: Rect) {
-      const point = convertCoordinateToScreen(coordinate, getViewport());
-      const isCovered = areRectsOverlapping(createCenteredRect(point, ACTIVE_PIN_SIZE), coveringFrame);
-      if (containsPoint(layout.visibleFrame, point) && !isCovered) return;
+      const pinFrame = getPinFrame(coordinate);
+      const isOnChart = containsPoint(layout.visibleFrame, getRectCenter(pinFrame));
+      if (isOnChart && !areRectsOverlapping(pinFrame, coveringFrame)) return;
       moveCamera(centerCamera(coordinate, camera.getValue().zoom, findUncoveredInsets(layout, coveringFrame)));
     },
     recordSettledCamera(settledCamera: Camera) {

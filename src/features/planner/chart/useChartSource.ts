@@ -7,10 +7,8 @@ import { useAppStore, useSetting } from '../../../store/hooks';
 import type { Settings } from '../../../store/schemas';
 import { useObservable } from '../../../ui/useObservable';
 import { usePlannerState } from '../state/plannerState';
+import { useDebouncedConnectivity } from './useDebouncedConnectivity';
 
-// A change of connectivity must last this long before the chart follows it, so a flapping connection changes nothing.
-export const OFFLINE_DEBOUNCE_MS = 2000;
-export const ONLINE_DEBOUNCE_MS = 5000;
 export const MAP_READY_TIMEOUT_MS = 10_000;
 
 export type ChartLayer = Settings['chartLayer'];
@@ -23,10 +21,11 @@ export function useChartSource() {
   const chosenLayer = useSetting('chartLayer');
   const readyPackTiles = usePackTiles();
   const isFocused = useIsFocused();
-  const isConnected = useObservable(services.isOnline);
   const isDraggingPin = useObservable(usePlannerState().isDraggingPin);
-  const [isOnline, setIsOnline] = useState(isConnected);
+  const isOnline = useDebouncedConnectivity(isDraggingPin);
   const [mapStatus, setMapStatus] = useState<MapStatus>('loading');
+  // The map is mounted anew, with a new timeout, when the connection returns.
+  if (!isOnline && mapStatus !== 'loading') setMapStatus('loading');
 
   const isMapReachable = isOnline && mapStatus !== 'timedOut';
   const isMapChosen = chosenLayer === 'map' || chosenLayer === 'satellite';
@@ -34,18 +33,8 @@ export function useChartSource() {
   const packTiles = mapStyle || chosenLayer === 'chart' ? null : readyPackTiles;
   const shownLayer: ChartLayer = mapStyle ?? (packTiles ? 'downloaded' : 'chart');
 
-  useEffect(() => {
-    if (isConnected === isOnline || isDraggingPin) return;
-    const followConnection = () => {
-      setIsOnline(isConnected);
-      setMapStatus('loading');
-    };
-    const timeoutId = setTimeout(followConnection, isConnected ? ONLINE_DEBOUNCE_MS : OFFLINE_DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isConnected, isOnline, isDraggingPin]);
-
   // MapKit does not render under another screen, so the timeout runs only while the planner is focused.
-  const isWaitingForMap = mapStyle !== null && mapStatus === 'loading' && isFocused;
+  const isWaitingForMap = mapStyle !== null && mapStatus === 'loading' && isFocused && !isDraggingPin;
   useEffect(() => {
     if (!isWaitingForMap) return;
     const timeoutId = setTimeout(() => setMapStatus('timedOut'), MAP_READY_TIMEOUT_MS);

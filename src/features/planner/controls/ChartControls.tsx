@@ -66,12 +66,12 @@ function SearchToolbar({ frame, isLabelShown }: ToolbarProps) {
 }
 
 function HistoryToolbar({ frame }: { frame: Rect }) {
-  const { editor } = useCommands();
+  const { editor, undoEdit, redoEdit } = useCommands();
   const { canUndo, canRedo } = useUndoAvailability(editor.getVoyage().id);
   return (
     <FloatingSurface style={createFrameStyle(frame)}>
-      <ToolbarButton icon={Undo} label="Undo last edit" isDisabled={!canUndo} onPress={editor.undoEdit} />
-      <ToolbarButton icon={Redo} label="Redo edit" isDisabled={!canRedo} onPress={editor.redoEdit} />
+      <ToolbarButton icon={Undo} label="Undo last edit" isDisabled={!canUndo} onPress={undoEdit} />
+      <ToolbarButton icon={Redo} label="Redo edit" isDisabled={!canRedo} onPress={redoEdit} />
     </FloatingSurface>
   );
 }

@@ -1,7 +1,7 @@
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 import type { Rect } from '../../../domain/geo';
 import { useDisplaySettings } from '../../../ui/displaySettings';
-import { createStyles, radii, shadows } from '../../../ui/theme';
+import { addHairline, createStyles, radii, shadows } from '../../../ui/theme';
 
 export function createFrameStyle({ x, y, width, height }: Rect): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };
@@ -23,7 +23,7 @@ const useStyles = createStyles((colors) => ({
     borderCurve: 'continuous',
     backgroundColor: colors.toolbarFill,
     // The hairline is a shadow, so that it takes no room from the 44-point buttons.
-    boxShadow: `0 0 0 ${StyleSheet.hairlineWidth}px ${colors.border}, ${shadows.toolbar}`,
+    boxShadow: addHairline(shadows.toolbar, colors.border),
   },
   opaque: { backgroundColor: colors.opaqueToolbarFill },
 }));

@@ -4,7 +4,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import MapIcon from 'lucide-react-native/icons/map';
 import Satellite from 'lucide-react-native/icons/satellite';
 import { Fragment } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Rect } from '../../../domain/geo';
 import { useServices } from '../../../services/ServicesContext';
 import { Divider } from '../../../ui/Divider';
@@ -12,7 +12,7 @@ import { FadeInView } from '../../../ui/FadeInView';
 import { Icon, type IconGlyph } from '../../../ui/Icon';
 import { ModalLayer } from '../../../ui/sheet/ModalLayer';
 import { Text } from '../../../ui/Text';
-import { createStyles, radii, shadows, spacing } from '../../../ui/theme';
+import { addHairline, createStyles, radii, shadows, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useObservable } from '../../../ui/useObservable';
 import type { ChartLayer, ChartSource } from '../chart/useChartSource';
@@ -111,7 +111,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.popover,
     borderCurve: 'continuous',
     backgroundColor: colors.surface,
-    boxShadow: `0 0 0 ${StyleSheet.hairlineWidth}px ${colors.border}, ${shadows.panel}`,
+    boxShadow: addHairline(shadows.panel, colors.border),
   },
   // A disabled row stays opaque, so that the reason in its subtitle keeps full contrast.
   row: {

@@ -5,28 +5,29 @@ import { getItemAt } from '../../../domain/collections';
 import { formatClockTime, formatLeg, formatShortDuration } from '../../../domain/format';
 import { useSetting } from '../../../store/hooks';
 import { Icon } from '../../../ui/Icon';
+import { SlidingView } from '../../../ui/SlidingView';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import type { PlannedDay } from '../../../catalog/plannedDay';
+import { useDayValue } from '../state/usePlan';
+import { ROW_COLLAPSE_DURATION_MS } from './dayMetrics';
 import { LiveDayText } from './LiveDayText';
 import { StopMarker } from './StopMarker';
 import { WaypointRow } from './WaypointRow';
 
-// Every prop is a primitive, so an edit renders only the rows that it changes.
-type ArrivalRowProps = {
-  waypointId: string;
+type ArrivalDetailsProps = {
   pinNumber: number;
   dayNumber: number;
   legIndex: number;
   name: string;
-  description: string;
   ashoreMinutes: number;
-  isOvernight: boolean;
 };
+// Every prop is a primitive, so an edit renders only the rows that it changes.
+type ArrivalRowProps = ArrivalDetailsProps & { waypointId: string; description: string };
 
-export const ArrivalRow = memo(function ArrivalRow(props: ArrivalRowProps) {
-  const { waypointId, pinNumber, dayNumber, legIndex, name, description, ashoreMinutes, isOvernight } = props;
+function ArrivalDetails({ pinNumber, dayNumber, legIndex, name, ashoreMinutes }: ArrivalDetailsProps) {
+  const isOvernight = useDayValue(dayNumber, ({ legs }) => legIndex === legs.length - 1);
   const { isTextLarge } = useLayout();
   const unit = useSetting('unit');
 
@@ -39,7 +40,7 @@ export const ArrivalRow = memo(function ArrivalRow(props: ArrivalRowProps) {
     formatClockTime(getItemAt(schedule.legTimes, legIndex).arrivalMinuteOfDay);
 
   return (
-    <WaypointRow waypointId={waypointId} description={description} isSwipeable>
+    <>
       <StopMarker pinNumber={pinNumber} dayNumber={dayNumber} isFirst={false} isLast={isOvernight} />
       <View style={[styles.content, !isTextLarge && styles.columns]}>
         <View style={styles.flexible}>
@@ -65,7 +66,17 @@ export const ArrivalRow = memo(function ArrivalRow(props: ArrivalRowProps) {
           )}
         </View>
       </View>
-    </WaypointRow>
+    </>
+  );
+}
+
+export const ArrivalRow = memo(function ArrivalRow({ waypointId, description, ...detailsProps }: ArrivalRowProps) {
+  return (
+    <SlidingView durationMs={ROW_COLLAPSE_DURATION_MS}>
+      <WaypointRow waypointId={waypointId} description={description} isSwipeable>
+        <ArrivalDetails {...detailsProps} />
+      </WaypointRow>
+    </SlidingView>
   );
 });
 
@@ -73,7 +84,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, paddingVertical: spacing.xs },
   columns: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   flexible: { flexShrink: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.iconGap },
   largeTextTimes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
   times: { alignItems: 'flex-end', gap: spacing.xxs },
 });

@@ -5,11 +5,11 @@ import { FadeInView } from '../../../ui/FadeInView';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import type { PlannedDay } from '../../../catalog/plannedDay';
-import { useLiveDayValue } from '../state/usePlan';
+import { useLiveDayValue, usePlan } from '../state/usePlan';
 import { DayCardFooter } from './DayCardFooter';
 import { DaylightAlerts } from './DaylightAlerts';
 import { DaylightBar } from './DaylightBar';
-import { DAY_CARD_PADDING, DAY_TEXT_INDENT } from './dayMetrics';
+import { DAY_CARD_PADDING, DAY_SELECTION_DURATION_MS, DAY_TEXT_INDENT } from './dayMetrics';
 import { DaySummary } from './DaySummary';
 import { StopList } from './StopList';
 
@@ -37,13 +37,14 @@ function chooseHint({ stops, legs, isLayDay, hasUncheckedLeg }: PlannedDay): str
 }
 
 /** The selected day, expanded. */
-export function DayCard({ plannedDay }: { plannedDay: PlannedDay }) {
+export function DayCard() {
+  const plannedDay = usePlan().selectedDay;
   const { day, dayNumber, legs, calendar } = plannedDay;
   const hint = chooseHint(plannedDay);
   return (
     <Card testID="day-card" style={styles.card}>
-      <DaySummary plannedDay={plannedDay} isExpanded />
-      <FadeInView durationMs={280}>
+      <DaySummary dayNumber={dayNumber} isExpanded />
+      <FadeInView durationMs={DAY_SELECTION_DURATION_MS}>
         {calendar && legs.length > 0 && <LiveDaylight dayNumber={dayNumber} />}
         {day.waypoints.length > 0 && (
           <>

@@ -10,29 +10,25 @@ import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useLayout } from '../../../ui/useLayout';
 import { useCommands } from '../editing/CommandsProvider';
-import type { PlannedDay } from '../../../catalog/plannedDay';
+import { useDayValue } from '../state/usePlan';
 import { DAY_CARD_INSET, DAY_CARD_PADDING } from './dayMetrics';
 import { describeDay, formatDaySubtitle } from './daySummaryText';
 import { DayWarningLine } from './DayWarningLine';
 import { LiveDayText } from './LiveDayText';
 
-// Every prop is a primitive, so an edit renders only the days that it changes.
-type SummaryRowProps = {
-  dayId: string;
-  dayNumber: number;
-  title: string;
-  subtitle: string;
-  description: string;
-  hasLegs: boolean;
-  isLayDay: boolean;
-  isExpanded: boolean;
-};
+type DaySummaryProps = { dayNumber: number; isExpanded?: boolean };
 
-const SummaryRow = memo(function SummaryRow(props: SummaryRowProps) {
-  const { dayId, dayNumber, title, subtitle, description, hasLegs, isLayDay, isExpanded } = props;
+/** A collapsed day, or with `isExpanded` the header of the selected day's card. A press selects and frames the day. */
+export const DaySummary = memo(function DaySummary({ dayNumber, isExpanded = false }: DaySummaryProps) {
   const { selectDay } = useCommands();
   const { isTextLarge } = useLayout();
   const unit = useSetting('unit');
+  const dayId = useDayValue(dayNumber, ({ day }) => day.id);
+  const title = useDayValue(dayNumber, formatDayTitle);
+  const subtitle = useDayValue(dayNumber, formatDaySubtitle);
+  const description = useDayValue(dayNumber, (day) => describeDay(day, unit));
+  const hasLegs = useDayValue(dayNumber, ({ legs }) => legs.length > 0);
+  const isLayDay = useDayValue(dayNumber, (day) => day.isLayDay);
   return (
     <Touchable
       accessibilityLabel={description}
@@ -71,22 +67,6 @@ const SummaryRow = memo(function SummaryRow(props: SummaryRowProps) {
     </Touchable>
   );
 });
-
-/** A collapsed day, or with `isExpanded` the header of the selected day's card. A press selects and frames the day. */
-export function DaySummary({ plannedDay, isExpanded = false }: { plannedDay: PlannedDay; isExpanded?: boolean }) {
-  return (
-    <SummaryRow
-      dayId={plannedDay.day.id}
-      dayNumber={plannedDay.dayNumber}
-      title={formatDayTitle(plannedDay)}
-      subtitle={formatDaySubtitle(plannedDay)}
-      description={describeDay(plannedDay, useSetting('unit'))}
-      hasLegs={plannedDay.legs.length > 0}
-      isLayDay={plannedDay.isLayDay}
-      isExpanded={isExpanded}
-    />
-  );
-}
 
 const styles = StyleSheet.create({
   summary: { paddingVertical: spacing.sm },

@@ -9,7 +9,7 @@ import { Icon, type IconGlyph } from '../../../ui/Icon';
 import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useCommands } from '../editing/CommandsProvider';
-import { InlineAlert } from '../panel/InlineAlert';
+import { InlineAlert } from '../../../ui/InlineAlert';
 
 function DaylightAlert({ icon, minutes, relation }: { icon: IconGlyph; minutes: number; relation: string }) {
   const { startActivity } = useCommands();

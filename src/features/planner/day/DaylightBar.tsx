@@ -2,15 +2,19 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path as SvgPath } from 'react-native-svg';
 import { formatClockTime } from '../../../domain/format';
 import type { DaySchedule } from '../../../domain/schedule';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { getDayColor, sizes, spacing, useTheme } from '../../../ui/theme';
-import { InlineAlert } from '../panel/InlineAlert';
+import { InlineAlert } from '../../../ui/InlineAlert';
 import { buildDaylightPaths, DAYLIGHT_VIEW_BOX, type TimeSpan } from '../../../ui/daylightPaths';
+
+// Four of the bar's paths depend on the sun alone, and need no render during a slider gesture.
+const Path = memo(SvgPath);
 
 type DaylightBarProps = { schedule: DaySchedule; dayNumber: number };
 

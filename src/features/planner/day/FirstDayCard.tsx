@@ -4,19 +4,18 @@ import { Card } from '../../../ui/Card';
 import { getDayColor, spacing, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useCommands } from '../editing/CommandsProvider';
-import type { PlannedDay } from '../../../catalog/plannedDay';
 import { DAY_CARD_PADDING } from './dayMetrics';
 import { DaySummary } from './DaySummary';
 
 /** The only day of a voyage that has nothing in it yet, with a sketch of a route that opens the search. */
-export function FirstDayCard({ plannedDay }: { plannedDay: PlannedDay }) {
+export function FirstDayCard() {
   const { scheme, colors } = useTheme();
   const { startActivity } = useCommands();
-  const { fill } = getDayColor(plannedDay.dayNumber, scheme);
+  const { fill } = getDayColor(1, scheme);
   return (
     <Card testID="day-card" style={styles.card}>
       <View style={styles.summary}>
-        <DaySummary plannedDay={plannedDay} isExpanded />
+        <DaySummary dayNumber={1} isExpanded />
       </View>
       <Touchable
         accessibilityLabel="Add waypoint"

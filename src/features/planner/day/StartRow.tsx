@@ -5,7 +5,7 @@ import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { useCommands } from '../editing/CommandsProvider';
-import { Chip } from '../panel/Chip';
+import { Chip } from '../../../ui/Chip';
 import { StopMarker } from './StopMarker';
 import { WaypointRow } from './WaypointRow';
 
@@ -46,7 +46,7 @@ export const StartRow = memo(function StartRow(props: StartRowProps) {
         <View style={styles.departure}>
           <Chip
             label={`Depart ${formatClockTime(departureMinuteOfDay)}`}
-            tone="quiet"
+            tone="secondary"
             onPress={(anchor) => startActivity({ kind: 'editDeparture', anchor })}
           />
         </View>

@@ -7,12 +7,14 @@ import { describeDuration, describeLeg, formatClockTime, formatLeg, type UnitSys
 import type { LegTimes } from '../../../domain/schedule';
 import type { Leg } from '../../../domain/voyage';
 import { useSetting } from '../../../store/hooks';
+import { SlidingView } from '../../../ui/SlidingView';
 import { spacing } from '../../../ui/theme';
 import { useCommands } from '../editing/CommandsProvider';
-import { Chip } from '../panel/Chip';
-import { InlineAlert } from '../panel/InlineAlert';
+import { Chip } from '../../../ui/Chip';
+import { InlineAlert } from '../../../ui/InlineAlert';
 import type { PlannedDay } from '../../../catalog/plannedDay';
 import { ArrivalRow } from './ArrivalRow';
+import { ROW_COLLAPSE_DURATION_MS } from './dayMetrics';
 import { StartRow } from './StartRow';
 
 function describeArrival(leg: Leg, { arrivalMinuteOfDay, ashoreMinutes }: LegTimes, unit: UnitSystem): string {
@@ -24,11 +26,11 @@ function describeArrival(leg: Leg, { arrivalMinuteOfDay, ashoreMinutes }: LegTim
 const LandAlert = memo(function LandAlert({ arrivalWaypointId }: { arrivalWaypointId: string }) {
   const { routeLeg } = useCommands();
   return (
-    <View style={styles.alert}>
+    <SlidingView durationMs={ROW_COLLAPSE_DURATION_MS} style={styles.alert}>
       <InlineAlert isWarning icon={TriangleAlert} message="Leg crosses land">
         <Chip label="Route around land" tone="warning" onPress={() => routeLeg(arrivalWaypointId)} />
       </InlineAlert>
-    </View>
+    </SlidingView>
   );
 });
 
@@ -52,6 +54,8 @@ export function StopList({ plannedDay }: { plannedDay: PlannedDay }) {
       {legs.map((leg, legIndex) => (
         <Fragment key={leg.to.waypoint.id}>
           <ArrivalRow
+            // A new key fades the row in again when its leg gains or loses a detour.
+            key={String(leg.isDetour)}
             waypointId={leg.to.waypoint.id}
             pinNumber={leg.to.pinNumber}
             dayNumber={dayNumber}
@@ -59,7 +63,6 @@ export function StopList({ plannedDay }: { plannedDay: PlannedDay }) {
             name={leg.to.displayName}
             ashoreMinutes={getItemAt(schedule.legTimes, legIndex).ashoreMinutes}
             description={describeArrival(leg, getItemAt(schedule.legTimes, legIndex), unit)}
-            isOvernight={legIndex === legs.length - 1}
           />
           {checkLegForLand(leg).status === 'crossesLand' && <LandAlert arrivalWaypointId={leg.to.waypoint.id} />}
         </Fragment>
@@ -69,6 +72,7 @@ export function StopList({ plannedDay }: { plannedDay: PlannedDay }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: spacing.xs },
+  // Rows that slide up after a deletion start below the list's new edge.
+  list: { overflow: 'hidden', paddingBottom: spacing.xs },
   alert: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
 });

@@ -10,13 +10,16 @@ import { usePlannerLayout } from '../layout/usePlannerLayout';
 import { usePlannerState, type Activity } from '../state/plannerState';
 import { createDayCommands } from './createDayCommands';
 import { createDetourCommands } from './createDetourCommands';
+import { createHistoryCommands } from './createHistoryCommands';
 import { createVoyageEditor, type EditorDependencies } from './createVoyageEditor';
 import { createWaypointCommands } from './createWaypointCommands';
 
 function createCommands(dependencies: EditorDependencies) {
   const { state, cameraController } = dependencies;
-  const editor = createVoyageEditor(dependencies);
+  const historyCommands = createHistoryCommands(dependencies);
+  const editor = createVoyageEditor(dependencies, historyCommands.undoEdit);
   return {
+    ...historyCommands,
     ...createWaypointCommands(editor, dependencies),
     ...createDayCommands(editor, dependencies),
     ...createDetourCommands(editor, dependencies),

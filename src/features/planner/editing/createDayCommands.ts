@@ -7,7 +7,7 @@ import type { EditorDependencies, VoyageEditor } from './createVoyageEditor';
 
 export function createDayCommands(
   editor: VoyageEditor,
-  { store, cameraController, showToast, playHaptic }: EditorDependencies,
+  { store, state, cameraController, showToast, playHaptic }: EditorDependencies,
 ) {
   function storeSelection(selectedDayId: string | null): void {
     updateViewState(store, editor.getVoyage().id, { selectedDayId });
@@ -37,6 +37,7 @@ export function createDayCommands(
         showToast({ icon: TriangleAlert, text: 'The two notes are too long to merge. Shorten one first.' });
     },
     deleteDay(dayId: string) {
+      state.activity.setValue(null);
       const { days } = editor.getVoyage();
       const dayIndex = days.findIndex(({ id }) => id === dayId);
       editor.applyEdit((voyage) => deleteDay(voyage, dayId), { icon: Trash, text: `Deleted Day ${dayIndex + 1}` });

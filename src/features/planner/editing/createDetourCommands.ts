@@ -6,6 +6,7 @@ import { formatCount } from '../../../domain/format';
 import { buildRoute, setDetour, type DetourFailure, type Leg, type Voyage } from '../../../domain/voyage';
 import type { EditorDependencies, VoyageEditor } from './createVoyageEditor';
 import { DETOUR_CAVEAT, DETOUR_FAILURE_MESSAGES } from './detourMessages';
+import { runRouting } from './runRouting';
 
 function addDetours(voyage: Voyage, legs: Leg[]): { voyage: Voyage; failures: DetourFailure[] } {
   const failures: DetourFailure[] = [];
@@ -18,7 +19,7 @@ function addDetours(voyage: Voyage, legs: Leg[]): { voyage: Voyage; failures: De
   return { voyage: routedVoyage, failures };
 }
 
-export function createDetourCommands(editor: VoyageEditor, { showToast, playHaptic }: EditorDependencies) {
+export function createDetourCommands(editor: VoyageEditor, { state, showToast, playHaptic }: EditorDependencies) {
   const listLegs = () => buildRoute(editor.getVoyage().days).legs;
 
   function reportFailure(failure: DetourFailure): void {
@@ -36,7 +37,8 @@ export function createDetourCommands(editor: VoyageEditor, { showToast, playHapt
   }
 
   function routeLegs(legs: Leg[]): void {
-    editor.runRouting(
+    runRouting(
+      state,
       legs.map(({ from, to }) => [from.waypoint, to.waypoint]),
       () => applyDetours(legs),
     );

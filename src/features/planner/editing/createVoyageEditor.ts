@@ -1,8 +1,7 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { findDetour, isRoutingPrepared } from '../../../catalog';
-import type { Coordinate } from '../../../domain/geo';
+import { findDetour } from '../../../catalog';
 import {
   listStaleDetourLegs,
   MAX_DAY_COUNT,
@@ -15,10 +14,10 @@ import type { Services } from '../../../services/Services';
 import type { AppStore } from '../../../store/appStore';
 import { getActiveVoyage } from '../../../store/voyageList';
 import type { Toast } from '../../../ui/toast/ToastProvider';
-import { waitForPaint } from '../../../ui/waitForPaint';
 import type { CameraController } from '../camera/createCameraController';
 import type { PlannerState } from '../state/plannerState';
 import { DETOUR_FAILURE_MESSAGES } from './detourMessages';
+import { runRouting } from './runRouting';
 
 export type EditorDependencies = {
   store: AppStore;
@@ -34,27 +33,8 @@ const LIMIT_TOASTS = {
 };
 
 /** Applies pure edits to the active voyage: one undo step each, with detours kept current and limits reported. */
-export function createVoyageEditor({ store, state, showToast, playHaptic }: EditorDependencies) {
+export function createVoyageEditor({ store, state, showToast, playHaptic }: EditorDependencies, undoEdit: () => void) {
   const getVoyage = () => getActiveVoyage(store);
-
-  /** Runs `routeLegs` at once, or behind a busy state when one of `legEnds` needs its region's mesh built first. */
-  function runRouting(legEnds: [Coordinate, Coordinate][], routeLegs: () => void): void {
-    if (legEnds.every(([from, to]) => isRoutingPrepared(from, to))) return routeLegs();
-    state.isRouting.setValue(true);
-    void waitForPaint()
-      .then(routeLegs)
-      .finally(() => state.isRouting.setValue(false));
-  }
-
-  function undoEdit(): void {
-    showToast(null);
-    store.history.undoEdit(getVoyage().id);
-  }
-
-  function redoEdit(): void {
-    showToast(null);
-    store.history.redoEdit(getVoyage().id);
-  }
 
   const addUndoAction = (toast: Toast) => ({ ...toast, action: { label: 'Undo', onPress: undoEdit } });
 
@@ -63,17 +43,18 @@ export function createVoyageEditor({ store, state, showToast, playHaptic }: Edit
     const { voyage, failures } = refreshDetours(getVoyage(), findDetour);
     if (voyage !== getVoyage()) store.voyages.setRecord(voyage);
     const [failure] = failures;
-    if (failure)
-      showToast(
-        addUndoAction({ icon: TriangleAlert, text: `${DETOUR_FAILURE_MESSAGES[failure]}. The leg is now straight.` }),
-      );
+    if (!failure) return;
+    const text = `${DETOUR_FAILURE_MESSAGES[failure]}. The leg is now straight.`;
+    showToast(addUndoAction({ icon: TriangleAlert, text }));
   }
 
   /** `undoToast` is shown with an Undo action. Any earlier toast is dismissed, since its Undo would now revert this edit. */
   function applyEdit(editVoyage: (voyage: Voyage) => Voyage, undoToast?: Toast): void {
-    store.history.commitEdit(editVoyage(getVoyage()));
+    const previousVoyage = getVoyage();
+    store.history.commitEdit(editVoyage(previousVoyage));
+    if (getVoyage() === previousVoyage) return;
     showToast(undoToast ? addUndoAction(undoToast) : null);
-    runRouting(listStaleDetourLegs(getVoyage()), refreshStoredDetours);
+    runRouting(state, listStaleDetourLegs(getVoyage()), refreshStoredDetours);
   }
 
   /** Returns `false`, and tells the user, when a limit refuses the addition. */
@@ -85,7 +66,7 @@ export function createVoyageEditor({ store, state, showToast, playHaptic }: Edit
     return result.status === 'added';
   }
 
-  return { getVoyage, applyEdit, applyAddition, runRouting, undoEdit, redoEdit };
+  return { getVoyage, applyEdit, applyAddition };
 }
 
 export type VoyageEditor = ReturnType<typeof createVoyageEditor>;

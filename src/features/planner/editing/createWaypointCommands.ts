@@ -19,8 +19,8 @@ export function createWaypointCommands(editor: VoyageEditor, { state, playHaptic
       const dayId = state.plan.getValue().selectedDay.day.id;
       return editor.applyAddition((voyage) => addWaypoint(voyage, dayId, createWaypoint(coordinate, name)));
     },
-    insertWaypoint(nextWaypointId: string, coordinate: Coordinate, name: string | null = null) {
-      editor.applyAddition((voyage) => insertWaypoint(voyage, nextWaypointId, createWaypoint(coordinate, name)));
+    insertWaypoint(nextWaypointId: string, coordinate: Coordinate, name: string | null = null): boolean {
+      return editor.applyAddition((voyage) => insertWaypoint(voyage, nextWaypointId, createWaypoint(coordinate, name)));
     },
     /** A waypoint that is moved to a named place takes `placeName`. */
     moveWaypoint(waypointId: string, coordinate: Coordinate, placeName: string | null = null) {
@@ -33,6 +33,7 @@ export function createWaypointCommands(editor: VoyageEditor, { state, playHaptic
     deleteWaypoint(waypointId: string) {
       const stop = findStop(buildRoute(editor.getVoyage().days), waypointId);
       if (!stop) return;
+      state.activity.setValue(null);
       editor.applyEdit((voyage) => deleteWaypoint(voyage, waypointId), {
         icon: Trash,
         text: `Deleted ${stop.displayName}`,

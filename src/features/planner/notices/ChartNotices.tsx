@@ -31,7 +31,7 @@ function TopNotice({ source }: { source: ChartSource }) {
         title="Chart unavailable offline here"
         detail="Waypoints and times still work."
         actionLabel="Regions"
-        onAction={() => router.navigate('/settings')}
+        onAction={() => router.navigate('/settings/regions')}
       />
     );
   }

@@ -3,10 +3,10 @@ import { Button } from '../../../ui/Button';
 import { Icon, type IconGlyph } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createStyles, radii, spacing } from '../../../ui/theme';
-import { useAnnouncement } from '../../../ui/useAnnouncement';
+import { useAnnouncement } from '../../../ui/screenReader';
 import { useLayout } from '../../../ui/useLayout';
 import { FloatingSurface } from '../controls/FloatingSurface';
-import { Chip } from '../panel/Chip';
+import { Chip } from '../../../ui/Chip';
 
 type StatusBannerProps = {
   icon: IconGlyph;

@@ -22,7 +22,7 @@ export function CollapsedSheetContent() {
       {!isTextLarge && (
         <View>
           <Divider style={styles.divider} />
-          <DaySummary plannedDay={selectedDay} />
+          <DaySummary dayNumber={selectedDay.dayNumber} />
         </View>
       )}
     </View>
@@ -30,6 +30,6 @@ export function CollapsedSheetContent() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 6 },
+  content: { gap: spacing.xs + spacing.xxs },
   divider: { marginHorizontal: spacing.xl },
 });

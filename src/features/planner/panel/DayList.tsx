@@ -1,15 +1,16 @@
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Divider } from '../../../ui/Divider';
+import { SlidingView } from '../../../ui/SlidingView';
 import { spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { DayCard } from '../day/DayCard';
-import { DAY_CARD_INSET, DAY_CARD_PADDING, DAY_TEXT_INDENT } from '../day/dayMetrics';
+import { DAY_CARD_INSET, DAY_CARD_PADDING, DAY_SELECTION_DURATION_MS, DAY_TEXT_INDENT } from '../day/dayMetrics';
 import { DaySummary } from '../day/DaySummary';
 import { FirstDayCard } from '../day/FirstDayCard';
 import { usePlannerLayout } from '../layout/usePlannerLayout';
-import { usePlan } from '../state/usePlan';
+import { useHasWaypoints, usePlanValue } from '../state/usePlan';
+import { AddDayButton } from './AddDayButton';
 import { CruisingGroundPicker } from './CruisingGroundPicker';
 import { DayListFooter } from './DayListFooter';
 import { DayStrip } from './DayStrip';
@@ -21,14 +22,20 @@ const MIN_FIXED_HEADER_WINDOW_HEIGHT = 500;
 
 /** The voyage header over every day, or with `isSelectedDayOnly` the day strip over the selected day. */
 export function DayList({ isSelectedDayOnly = false }: { isSelectedDayOnly?: boolean }) {
-  const { days, selectedDay, route } = usePlan();
-  const { scrollRef, handleCardLayout, handleListLayout, handleListScroll } = useSelectedDayScroll(selectedDay.day);
+  const dayCount = usePlanValue(({ days }) => days.length);
+  const selectedDayNumber = usePlanValue(({ selectedDay }) => selectedDay.dayNumber);
+  const hasNote = usePlanValue(({ selectedDay }) => selectedDay.day.note !== '');
+  const hasWaypoints = useHasWaypoints();
+  const { scrollRef, handleCardLayout, handleListLayout, handleListScroll } = useSelectedDayScroll();
   const { isTextVeryLarge } = useLayout();
   const { size } = usePlannerLayout();
+
   const header = isSelectedDayOnly ? <DayStrip /> : <VoyageHeader />;
   const isHeaderFixed = isSelectedDayOnly || (!isTextVeryLarge && size.height >= MIN_FIXED_HEADER_WINDOW_HEIGHT);
-  const isVoyageEmpty = route.stops.length === 0 && days.length === 1 && selectedDay.day.note === '';
-  const listedDays = isSelectedDayOnly ? [selectedDay] : days;
+  const isVoyageEmpty = !hasWaypoints && dayCount === 1 && !hasNote;
+  const dayNumbers = isSelectedDayOnly
+    ? [selectedDayNumber]
+    : Array.from({ length: dayCount }, (_, index) => index + 1);
 
   return (
     <>
@@ -41,26 +48,31 @@ export function DayList({ isSelectedDayOnly = false }: { isSelectedDayOnly?: boo
         onScroll={handleListScroll}
       >
         {!isHeaderFixed && header}
-        {listedDays.map((day, index) =>
-          day === selectedDay ? (
-            <View key={day.day.id} onLayout={handleCardLayout} style={styles.card}>
-              {isVoyageEmpty ? <FirstDayCard plannedDay={day} /> : <DayCard plannedDay={day} />}
+        {dayNumbers.map((dayNumber) =>
+          dayNumber === selectedDayNumber ? (
+            <View key={`card-${dayNumber}`} onLayout={handleCardLayout} style={styles.inset}>
+              {isVoyageEmpty ? <FirstDayCard /> : <DayCard />}
             </View>
           ) : (
-            <Fragment key={day.day.id}>
-              {index > 0 && days[index - 1] !== selectedDay && <Divider style={styles.divider} />}
-              <DaySummary plannedDay={day} />
-            </Fragment>
+            <SlidingView key={`summary-${dayNumber}`} durationMs={DAY_SELECTION_DURATION_MS}>
+              {dayNumber > 1 && dayNumber !== selectedDayNumber + 1 && <Divider style={styles.divider} />}
+              <DaySummary dayNumber={dayNumber} />
+            </SlidingView>
           ),
         )}
-        {route.stops.length === 0 && <CruisingGroundPicker />}
-        {route.stops.length > 0 && listedDays.at(-1) === days.at(-1) && <DayListFooter />}
+        {isTextVeryLarge && !isSelectedDayOnly && (
+          <View style={styles.inset}>
+            <AddDayButton />
+          </View>
+        )}
+        {!hasWaypoints && <CruisingGroundPicker />}
+        {hasWaypoints && dayNumbers.includes(dayCount) && <DayListFooter />}
       </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: DAY_CARD_INSET, paddingVertical: spacing.xs },
+  inset: { paddingHorizontal: DAY_CARD_INSET, paddingVertical: spacing.xs },
   divider: { marginLeft: DAY_CARD_INSET + DAY_TEXT_INDENT, marginRight: DAY_CARD_INSET + DAY_CARD_PADDING },
 });

@@ -7,18 +7,15 @@ import { useSetting } from '../../../store/hooks';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
-import { useLayout } from '../../../ui/useLayout';
 import { DAY_CARD_INSET } from '../day/dayMetrics';
 import { useCommands } from '../editing/CommandsProvider';
 import { usePlan } from '../state/usePlan';
-import { AddDayButton } from './AddDayButton';
-import { Chip } from './Chip';
-import { InlineAlert } from './InlineAlert';
+import { Chip } from '../../../ui/Chip';
+import { InlineAlert } from '../../../ui/InlineAlert';
 
 export function DayListFooter() {
   const { route } = usePlan();
   const { returnToBase } = useCommands();
-  const { isTextVeryLarge } = useLayout();
   const unit = useSetting('unit');
   const baseStatus = getBaseStatus(route);
   return (
@@ -36,7 +33,6 @@ export function DayListFooter() {
           </Text>
         </View>
       )}
-      {isTextVeryLarge && <AddDayButton />}
       <Text variant="caption" color="textSecondary" style={styles.count}>
         {route.stops.length} of {MAX_WAYPOINT_COUNT} waypoints · Bearings are true
       </Text>
@@ -46,6 +42,12 @@ export function DayListFooter() {
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.sm, paddingHorizontal: DAY_CARD_INSET, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingTop: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.iconGap,
+    paddingTop: spacing.xs,
+  },
   count: { textAlign: 'center' },
 });

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { ADJUST_ACTIONS } from '../../../ui/screenReader';
 import { Grabber } from '../../../ui/sheet/Grabber';
 import { useObservable } from '../../../ui/useObservable';
 import { DETENTS, usePlannerState, type Detent } from '../state/plannerState';
@@ -9,8 +10,7 @@ const DETENT_DESCRIPTIONS: Record<Detent, string> = {
   half: 'Half height',
   full: 'Full height',
 };
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const HIT_SLOP = { top: 20, bottom: 8 };
+const HIT_SLOP = { top: 28 };
 /** A touch that moves farther is a drag of the sheet. */
 const MAX_TAP_DISTANCE = 10;
 
@@ -35,9 +35,13 @@ export function SheetHandle() {
           state.detent.setValue(findNeighbor(nativeEvent.actionName === 'increment' ? 1 : -1) ?? detent)
         }
         hitSlop={HIT_SLOP}
+        style={styles.target}
       >
         <Grabber />
       </View>
     </GestureDetector>
   );
 }
+
+// Narrow, so that the hit slop takes no tap from the controls above the sheet.
+const styles = StyleSheet.create({ target: { width: 88, alignSelf: 'center' } });

@@ -25,6 +25,8 @@ export function SpeedBar() {
   }
 
   function commitSpeed(newSpeedKnots: number) {
+    // A stepper or the screen reader commits without a preview.
+    if (newSpeedKnots !== speedKnots) playHaptic('selection');
     editor.applyEdit((voyage) => setSpeed(voyage, newSpeedKnots));
     draftSpeedKnots.setValue(null);
   }

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { createStyles, radii, shadows, spacing } from '../../../ui/theme';
+import { View } from 'react-native';
+import { addHairline, createStyles, radii, shadows, spacing } from '../../../ui/theme';
 import { createFrameStyle } from '../controls/FloatingSurface';
 import { usePlannerLayout } from '../layout/usePlannerLayout';
 import { DayList } from './DayList';
@@ -25,6 +25,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.panel,
     borderCurve: 'continuous',
     backgroundColor: colors.surface,
-    boxShadow: `0 0 0 ${StyleSheet.hairlineWidth}px ${colors.border}, ${shadows.panel}`,
+    boxShadow: addHairline(shadows.panel, colors.border),
   },
 }));

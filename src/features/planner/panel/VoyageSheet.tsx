@@ -1,11 +1,12 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDisplaySettings } from '../../../ui/displaySettings';
 import { GRABBER_HEIGHT } from '../../../ui/sheet/Grabber';
-import { createStyles, radii, shadows, spacing } from '../../../ui/theme';
+import { addHairline, createStyles, radii, shadows, spacing } from '../../../ui/theme';
+import { useObservable, useSelector } from '../../../ui/useObservable';
 import { shouldLowerSheet, usePlannerLayout } from '../layout/usePlannerLayout';
 import { DETENTS, usePlannerState } from '../state/plannerState';
 import { useHasWaypoints } from '../state/usePlan';
@@ -17,34 +18,42 @@ import { SpeedBar } from './SpeedBar';
 // A drag moves the sheet only once it is clearly vertical, which leaves sideways drags to the slider and the rows.
 const ACTIVE_OFFSET_Y: [number, number] = [-14, 14];
 const FAIL_OFFSET_X: [number, number] = [-10, 10];
+// Turning enableContentPanningGesture off would remount the content.
+const UNREACHABLE_OFFSET_Y: [number, number] = [-10_000, 10_000];
 
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   const styles = useStyles();
   return <View style={[style, styles.background]} />;
 }
 
-function SheetContent() {
-  const { detent, detentHeights } = usePlannerLayout();
+/** The day list stays mounted while the sheet is lowered, so that it keeps its scroll offset and can take the focus back. */
+function SheetContent({ isLowered }: { isLowered: boolean }) {
+  const styles = useStyles();
+  const { detentHeights } = usePlannerLayout();
+  const detent = useObservable(usePlannerState().detent);
   const hasWaypoints = useHasWaypoints();
   const safeArea = useSafeAreaInsets();
-  if (detent === 'collapsed') return <CollapsedSheetContent />;
-
+  const listStyle = {
+    height: detentHeights[detent] - GRABBER_HEIGHT,
+    paddingBottom: Math.max(safeArea.bottom - spacing.sm, 0),
+  };
   return (
-    <View
-      style={{
-        height: detentHeights[detent] - GRABBER_HEIGHT,
-        paddingBottom: Math.max(safeArea.bottom - spacing.sm, 0),
-      }}
-    >
-      <DayList key={detent} isSelectedDayOnly={detent === 'half' && hasWaypoints} />
-      {(hasWaypoints || detent === 'full') && <SpeedBar />}
-    </View>
+    <>
+      {(isLowered || detent === 'collapsed') && <CollapsedSheetContent />}
+      {detent !== 'collapsed' && (
+        <View aria-hidden={isLowered} style={[listStyle, isLowered && styles.hidden]}>
+          <DayList key={detent} isSelectedDayOnly={detent === 'half' && hasWaypoints} />
+          {(hasWaypoints || detent === 'full') && <SpeedBar />}
+        </View>
+      )}
+    </>
   );
 }
 
 export function VoyageSheet() {
   const state = usePlannerState();
   const { detent, detentHeights } = usePlannerLayout();
+  const isLowered = useSelector(state.activity, shouldLowerSheet);
   const { isMotionReduced } = useDisplaySettings();
   const { collapsed, half, full } = detentHeights;
   const snapPoints = useMemo(() => [collapsed, half, full], [collapsed, half, full]);
@@ -65,25 +74,27 @@ export function VoyageSheet() {
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
+      enableHandlePanningGesture={!isLowered}
       overrideReduceMotion={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never}
-      activeOffsetY={ACTIVE_OFFSET_Y}
+      activeOffsetY={isLowered ? UNREACHABLE_OFFSET_Y : ACTIVE_OFFSET_Y}
       failOffsetX={FAIL_OFFSET_X}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onAnimate={(_fromIndex, toIndex) => recordDetent(toIndex)}
       onChange={recordDetent}
     >
-      <SheetContent />
+      <SheetContent isLowered={isLowered} />
     </BottomSheet>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  hidden: { opacity: 0, pointerEvents: 'none' },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderCurve: 'continuous',
     backgroundColor: colors.surface,
-    boxShadow: `0 0 0 ${StyleSheet.hairlineWidth}px ${colors.border}, ${shadows.panel}`,
+    boxShadow: addHairline(shadows.panel, colors.border),
   },
 }));

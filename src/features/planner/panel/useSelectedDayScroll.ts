@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native-gesture-handler';
 import type { Day } from '../../../domain/voyage';
 import { useDisplaySettings } from '../../../ui/displaySettings';
 import { spacing } from '../../../ui/theme';
+import { usePlannerState } from '../state/plannerState';
 
 type ListGeometry = { scrollOffset: number; listHeight: number; cardFrame: LayoutRectangle | null };
 
@@ -14,7 +15,8 @@ function hasAppendedWaypoint(previousDay: Day, day: Day): boolean {
 }
 
 /** Scrolls the day list to a newly selected day's card, and to its last row when a waypoint is appended. */
-export function useSelectedDayScroll(selectedDay: Day) {
+export function useSelectedDayScroll() {
+  const { plan } = usePlannerState();
   const { isMotionReduced } = useDisplaySettings();
   const scrollRef = useRef<ScrollView>(null);
   const geometryRef = useRef<ListGeometry>({ scrollOffset: 0, listHeight: 0, cardFrame: null });
@@ -24,6 +26,7 @@ export function useSelectedDayScroll(selectedDay: Day) {
   function revealCard(measuredGeometry: Partial<ListGeometry>) {
     const { scrollOffset, listHeight, cardFrame } = Object.assign(geometryRef.current, measuredGeometry);
     if (!cardFrame || listHeight === 0) return;
+    const selectedDay = plan.getValue().selectedDay.day;
     const previousDay = revealedDayRef.current;
     revealedDayRef.current = selectedDay;
     const offsetShowingBottom = Math.max(scrollOffset, cardFrame.y + cardFrame.height + spacing.xs - listHeight);

@@ -29,6 +29,7 @@ export function SearchField({ query, onChangeQuery, onSubmit, onClose }: SearchF
           spellCheck={false}
           clearButtonMode="while-editing"
           returnKeyType="search"
+          submitBehavior="submit"
           value={query}
           onChangeText={onChangeQuery}
           onSubmitEditing={onSubmit}

@@ -71,6 +71,12 @@ export function SearchResults({ query, outcome, onShowRegion, ...actions }: Sear
       );
     case 'noMatch':
       return <NoMatchMessage query={query} />;
+    case 'incompletePosition':
+      return (
+        <Text variant="footnote" color="textSecondary" style={styles.hint}>
+          {outcome.message}
+        </Text>
+      );
     case 'invalidPosition':
       return <FieldError message={outcome.message} />;
     case 'position':
@@ -80,10 +86,11 @@ export function SearchResults({ query, outcome, onShowRegion, ...actions }: Sear
         </ResultGroup>
       );
     case 'matches':
+      // Index keys let each keystroke reuse the mounted rows.
       return (
         <>
-          {outcome.groups.map(({ regionName, destinations }) => (
-            <ResultGroup key={regionName} title={regionName}>
+          {outcome.groups.map(({ regionName, destinations }, groupIndex) => (
+            <ResultGroup key={groupIndex} title={regionName}>
               {destinations.map((destination, index) => (
                 <DestinationRow key={index} destination={destination} query={query} {...actions} />
               ))}

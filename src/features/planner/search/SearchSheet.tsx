@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { prepareSearch, type Region } from '../../../catalog';
 import type { Rect } from '../../../domain/geo';
+import { hasWaypoint } from '../../../domain/voyage';
+import { useScreenReader } from '../../../ui/screenReader';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { spacing } from '../../../ui/theme';
 import type { Anchor } from '../../../ui/Touchable';
@@ -18,13 +20,15 @@ import { SearchTarget } from './SearchTarget';
 /** Finds a place or reads a typed position, to show it on the chart or to add, insert or move a waypoint there. */
 export function SearchSheet({ purpose, anchor }: { purpose: SearchPurpose; anchor: Anchor }) {
   const commands = useCommands();
-  const { detent } = usePlannerState();
+  const { detent, plan } = usePlannerState();
+  const { announceText } = useScreenReader();
   const { cameraController, endActivity } = commands;
   const selectedDayId = usePlanValue(({ selectedDay }) => selectedDay.day.id);
   const { isWide } = useLayout();
   const [sheetFrame, setSheetFrame] = useState<Rect>();
   const [query, setQuery] = useState('');
-  const outcome = runSearch(query, cameraController.getVisibleCenter());
+  const [submittedQuery, setSubmittedQuery] = useState<string | null>(null);
+  const outcome = runSearch(query, cameraController.getVisibleCenter(), query === submittedQuery);
 
   useEffect(() => prepareSearch(), []);
 
@@ -37,16 +41,17 @@ export function SearchSheet({ purpose, anchor }: { purpose: SearchPurpose; ancho
   function addDestination({ coordinate, name, title }: Destination) {
     if (!commands.addWaypoint(coordinate, name)) return;
     cameraController.fitDay(selectedDayId, isWide ? sheetFrame : undefined);
-    AccessibilityInfo.announceForAccessibility(`Added ${title}`);
+    announceText(`Added ${title}`);
     setQuery('');
   }
 
   const applyDestination = useStableCallback((destination: Destination) => {
     if (purpose.kind === 'add') return addDestination(destination);
-    if (purpose.kind === 'insert')
-      commands.insertWaypoint(purpose.waypointId, destination.coordinate, destination.name);
-    else commands.moveWaypoint(purpose.waypointId, destination.coordinate, destination.name);
-    cameraController.fitDay(selectedDayId);
+    const { coordinate, name } = destination;
+    if (purpose.kind === 'move') commands.moveWaypoint(purpose.waypointId, coordinate, name);
+    else if (!commands.insertWaypoint(purpose.waypointId, coordinate, name)) return;
+    const editedDay = plan.getValue().voyage.days.find((day) => hasWaypoint(day, purpose.waypointId));
+    if (editedDay) commands.selectDay(editedDay.id);
     endActivity();
   });
 
@@ -61,6 +66,7 @@ export function SearchSheet({ purpose, anchor }: { purpose: SearchPurpose; ancho
   });
 
   function submitQuery() {
+    setSubmittedQuery(query);
     if (outcome.kind === 'position') applyDestination(outcome.destination);
   }
 

@@ -5,7 +5,7 @@ import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { useCommands } from '../editing/CommandsProvider';
-import { Chip } from '../panel/Chip';
+import { Chip } from '../../../ui/Chip';
 import type { SearchPurpose } from '../state/plannerState';
 import { usePlan } from '../state/usePlan';
 
@@ -28,7 +28,7 @@ function SelectedDayTarget() {
         </Text>
       </View>
       {stops.length > 0 && (
-        <Chip label="Next day" tone="quiet" onPress={() => (nextDay ? selectDay(nextDay.day.id) : addDay())} />
+        <Chip label="Next day" tone="secondary" onPress={() => (nextDay ? selectDay(nextDay.day.id) : addDay())} />
       )}
     </View>
   );

@@ -15,10 +15,10 @@ export type DestinationGroup = { regionName: string; destinations: Destination[]
 export type SearchOutcome =
   | { kind: 'emptyQuery' | 'noMatch' }
   | { kind: 'position'; destination: Destination }
-  | { kind: 'invalidPosition'; message: string }
+  | { kind: 'invalidPosition' | 'incompletePosition'; message: string }
   | { kind: 'matches'; groups: DestinationGroup[]; regions: Region[] };
 
-const MAX_PLACE_COUNT = 12;
+const MAX_PLACE_COUNT = 8;
 const KIND_LABELS: Record<Place['kind'], string> = {
   anchorage: 'Anchorage',
   harbour: 'Harbour',
@@ -26,8 +26,9 @@ const KIND_LABELS: Record<Place['kind'], string> = {
   island: 'Island',
 };
 
+const POSITION_HINT = 'Type latitude, then longitude: 43.508, 16.435 or 43 30.5 N 16 26.1 E.';
 const POSITION_FAILURE_MESSAGES: Record<PositionFailure, string> = {
-  unreadable: "That position can't be read. Type latitude, then longitude: 43.508, 16.435 or 43 30.5 N 16 26.1 E.",
+  unreadable: `That position can't be read. ${POSITION_HINT}`,
   minutesOutOfRange: 'Minutes and seconds must be less than 60.',
   latitudeOutOfRange: 'Latitude must be between 90° S and 90° N.',
   longitudeOutOfRange: 'Longitude must be between 180° W and 180° E.',
@@ -39,8 +40,10 @@ function createPlaceDestination(place: Place): Destination {
   return { coordinate: pickCoordinate(place), name, title: name, subtitle, kind };
 }
 
-function readPosition(query: string): SearchOutcome {
+function readPosition(query: string, isSubmitted: boolean): SearchOutcome {
   const result = parsePosition(query);
+  // A position is unreadable until its last digits are typed, which is not yet an error.
+  if (result.status === 'unreadable' && !isSubmitted) return { kind: 'incompletePosition', message: POSITION_HINT };
   if (result.status !== 'parsed') return { kind: 'invalidPosition', message: POSITION_FAILURE_MESSAGES[result.status] };
   const { coordinate } = result;
   return {
@@ -50,9 +53,9 @@ function readPosition(query: string): SearchOutcome {
 }
 
 /** Groups the matching places by cruising ground, in the order of each ground's best match. */
-export function runSearch(query: string, near: Coordinate): SearchOutcome {
+export function runSearch(query: string, near: Coordinate, isSubmitted: boolean): SearchOutcome {
   if (query.trim() === '') return { kind: 'emptyQuery' };
-  if (resemblesPosition(query)) return readPosition(query);
+  if (resemblesPosition(query)) return readPosition(query, isSubmitted);
 
   const { places, regions } = searchPlaces(query, near);
   if (places.length === 0 && regions.length === 0) return { kind: 'noMatch' };

@@ -7,7 +7,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { useAnnouncement } from '../../../ui/useAnnouncement';
+import { useAnnouncement } from '../../../ui/screenReader';
 
 /** A waypoint's position, and the action that names it after the nearest place. */
 export function NameSuggestion({

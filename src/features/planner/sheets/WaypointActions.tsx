@@ -31,11 +31,6 @@ export function WaypointActions({ waypoint, name, canEndDay, hasDetour, submitFo
     <Button label={label} icon={icon} onPress={() => submitForm() && performAction()} style={styles.button} />
   );
 
-  function handleDelete() {
-    commands.endActivity();
-    commands.deleteWaypoint(waypointId);
-  }
-
   return (
     <View style={styles.actions}>
       <View style={styles.row}>
@@ -44,7 +39,13 @@ export function WaypointActions({ waypoint, name, canEndDay, hasDetour, submitFo
             commands.editor.applyAddition((voyage) => endDayAtWaypoint(voyage, waypointId)),
           )}
         {renderAction('Move', Move, () => commands.startActivity({ kind: 'moveWaypoint', waypointId }))}
-        <Button label="Delete" icon={Trash} color="danger" onPress={handleDelete} style={styles.button} />
+        <Button
+          label="Delete"
+          icon={Trash}
+          color="danger"
+          onPress={() => commands.deleteWaypoint(waypointId)}
+          style={styles.button}
+        />
       </View>
       <View style={styles.row}>
         {renderAction('Add as next stop', Plus, () => commands.addWaypoint(waypoint, name && cleanText(name)))}

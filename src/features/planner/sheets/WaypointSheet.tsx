@@ -29,14 +29,15 @@ export function WaypointSheet({ stop, anchor }: { stop: Stop; anchor: Anchor }) 
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const nameError = findTextError(nameText, WAYPOINT_NAME_RULE);
   const isNameChanged = nameText !== displayName;
+  // An untouched "WP n" stays a default name, which follows the pin's number.
+  const name = isNameChanged ? nameText : waypoint.name;
+  const [pinFrame] = useState(() => cameraController.getPinFrame(waypoint));
   const uncoverPin = useStableCallback((sheetFrame: Rect) => cameraController.uncoverPin(waypoint, sheetFrame));
 
   /** Saves the fields and closes the sheet. Returns `false`, with the sheet open, when the name is invalid. */
   function submitForm(): boolean {
     setHasSubmitted(true);
     if (nameError) return false;
-    // An untouched "WP n" stays a default name, which follows the pin's number.
-    const name = isNameChanged ? nameText : waypoint.name;
     editor.applyEdit((voyage) =>
       setStopDuration(renameWaypoint(voyage, waypoint.id, name), waypoint.id, ashoreMinutes),
     );
@@ -49,6 +50,7 @@ export function WaypointSheet({ stop, anchor }: { stop: Stop; anchor: Anchor }) 
       title={`Waypoint ${pinNumber}`}
       submitLabel="Save"
       anchor={anchor}
+      fallbackAnchorFrame={pinFrame}
       hasChanges={isNameChanged || ashoreMinutes !== waypoint.stopDurationMinutes}
       onSubmit={submitForm}
       onCancel={endActivity}
@@ -75,7 +77,7 @@ export function WaypointSheet({ stop, anchor }: { stop: Stop; anchor: Anchor }) 
       <Divider style={styles.divider} />
       <WaypointActions
         waypoint={waypoint}
-        name={isNameChanged ? nameText : waypoint.name}
+        name={name}
         canEndDay={!isLastOfDay}
         hasDetour={legs[legIndex]?.isDetour ?? false}
         submitForm={submitForm}

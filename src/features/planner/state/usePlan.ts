@@ -13,6 +13,10 @@ export function usePlanValue<Value>(selectValue: (plan: Plan) => Value): Value {
   return useSelector(usePlannerState().plan, selectValue);
 }
 
+export function useDayValue<Value>(dayNumber: number, selectValue: (day: PlannedDay) => Value): Value {
+  return usePlanValue(({ days }) => selectValue(getItemAt(days, dayNumber - 1)));
+}
+
 export function useHasWaypoints(): boolean {
   return usePlanValue(({ route }) => route.stops.length > 0);
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useScreenReader } from '../../../ui/screenReader';
 import { getRegion } from '../../../catalog';
 import type { PackManager } from '../../../packs/packManager';
 import { getPack, subscribeToPackStates } from '../../../packs/packStore';
@@ -7,14 +7,13 @@ import { describeRegionStatus, formatPackStatus } from './packText';
 
 /** Has the screen reader speak when a download finishes or fails. */
 export function usePackAnnouncements(manager: PackManager | null): void {
+  const { announceText } = useScreenReader();
   useEffect(() => {
     if (!manager) return;
     return subscribeToPackStates(manager.store, (regionId) => {
       const pack = getPack(manager.store, regionId);
       if (pack.state !== 'ready' && pack.state !== 'failed') return;
-      AccessibilityInfo.announceForAccessibility(
-        describeRegionStatus(getRegion(regionId).name, formatPackStatus(pack)),
-      );
+      announceText(describeRegionStatus(getRegion(regionId).name, formatPackStatus(pack)));
     });
-  }, [manager]);
+  }, [announceText, manager]);
 }

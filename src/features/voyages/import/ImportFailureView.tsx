@@ -3,7 +3,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import lighthouseIllustration from '../../../../assets/illustrations/lighthouse.png';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
-import { useAnnouncement } from '../../../ui/useAnnouncement';
+import { useAnnouncement } from '../../../ui/screenReader';
 import { useServices } from '../../../services/ServicesContext';
 import { useFilePicker } from '../../../services/useFilePicker';
 import { describeFailure } from './importMessages';

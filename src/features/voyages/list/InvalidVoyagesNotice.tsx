@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { formatCount } from '../../../domain/format';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppStore } from '../../../store/hooks';
+import { archiveInvalidVoyages } from '../../../store/voyageList';
 import { Button } from '../../../ui/Button';
 import { useShowToast } from '../../../ui/toast/ToastProvider';
 import type { Anchor } from '../../../ui/Touchable';
@@ -10,9 +11,10 @@ import { Notice } from '../Notice';
 
 /** Reports stored voyages that failed validation. Renders nothing when there are none. */
 export function InvalidVoyagesNotice() {
-  const { storage, sharing } = useServices();
+  const { storage, sharing, dialogs } = useServices();
   const showToast = useShowToast();
-  const invalidRowCount = useAppStore().voyages.countInvalidRows();
+  const store = useAppStore();
+  const invalidRowCount = store.voyages.listInvalidRowIds().length;
   if (invalidRowCount === 0) return null;
 
   async function exportData(anchor: Anchor) {
@@ -23,13 +25,23 @@ export function InvalidVoyagesNotice() {
     }
   }
 
+  async function confirmArchiving() {
+    const isConfirmed = await dialogs.confirmAction({
+      title: 'Stop showing this notice?',
+      message: "The data stays in the saved file, but the app won't offer it again. Backups resume at the next launch.",
+      confirmLabel: 'Set aside',
+    });
+    if (isConfirmed) archiveInvalidVoyages(store);
+  }
+
   return (
     <Notice
       isWarning
       title={`${formatCount(invalidRowCount, 'voyage')} couldn't be opened`}
-      detail={`${invalidRowCount === 1 ? 'It is' : 'They are'} still kept in the saved file.`}
+      detail={`${invalidRowCount === 1 ? 'It is' : 'They are'} still kept in the saved file. Backups are paused meanwhile.`}
     >
       <Button label="Export the file" icon={Share} variant="raised" onPress={exportData} />
+      <Button label="Set aside" variant="plain" color="warning" onPress={confirmArchiving} />
     </Notice>
   );
 }

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconGlyph } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
-import { createStyles, radii, sizes, spacing } from '../../../ui/theme';
+import { Icon, type IconGlyph } from './Icon';
+import { Text } from './Text';
+import { createStyles, radii, sizes, spacing } from './theme';
 
 /** `children` is the alert's one action. It wraps under the message when the row has no room for both. */
 type InlineAlertProps = PropsWithChildren<{ icon: IconGlyph; message: string; isWarning?: boolean }>;

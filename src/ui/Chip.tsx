@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../ui/Text';
-import { radii, spacing, useTheme, type ColorName } from '../../../ui/theme';
-import { Touchable, type Anchor } from '../../../ui/Touchable';
+import { Text } from './Text';
+import { radii, spacing, useTheme, type ColorName } from './theme';
+import { Touchable, type Anchor } from './Touchable';
 
 const TONE_COLORS = {
-  quiet: { fill: 'controlFill', text: 'accent' },
+  secondary: { fill: 'controlFill', text: 'accent' },
   primary: { fill: 'primaryFill', text: 'onPrimary' },
   warning: { fill: 'warning', text: 'onPrimary' },
 } satisfies Record<string, { fill: ColorName; text: ColorName }>;
