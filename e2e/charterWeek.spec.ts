@@ -76,7 +76,7 @@ test('a new user plans, revises and shares a week from Split', async ({ page }) 
     await getButton(page, 'Share').click();
     await getButton(page, 'Export').waitFor();
     // A narrow window keeps each group of options behind a tab.
-    for (const tab of await page.getByRole('tab', { name: 'Show' }).all()) await tab.click();
+    for (const tab of await page.getByRole('button', { name: 'Show' }).all()) await tab.click();
     await page.getByRole('radio', { name: 'One day' }).click();
     const png = await readDownload(page, () => getButton(page, 'Export').click());
     expect(png.subarray(1, 4).toString()).toBe('PNG');

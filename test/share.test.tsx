@@ -205,7 +205,7 @@ describe('Share screen', () => {
 
   it('reaches a control through its tab on an iPhone', async () => {
     await openShareScreen({ window: IPHONE_WINDOW });
-    fireEvent.press(screen.getByRole('tab', { name: 'Size' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Size' }));
     await chooseOption('Story 9:16');
     expect(getPreviewLabel()).toMatch(/^Admiralty story preview/);
   });

@@ -6,7 +6,7 @@ import { captureScreenshot, test } from './capture';
 
 /** A portrait window shows one control at a time, behind tabs. */
 async function revealControl(page: Page, title: string): Promise<void> {
-  const tab = page.getByRole('tab', { name: title });
+  const tab = page.getByRole('button', { name: title });
   if (await tab.isVisible()) await tab.click();
 }
 

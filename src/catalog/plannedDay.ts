@@ -1,6 +1,6 @@
 import { checkLegForLand, findTimeZone } from '.';
 import { buildDayCalendar, buildDaySchedule, getDayDate, type DayCalendar, type DaySchedule } from '../domain/schedule';
-import type { DayRoute, Voyage } from '../domain/voyage';
+import type { Day, DayRoute, Voyage } from '../domain/voyage';
 
 export type PlannedDay = DayRoute & {
   isoDate: string | null;
@@ -10,8 +10,21 @@ export type PlannedDay = DayRoute & {
   hasUncheckedLeg: boolean;
 };
 
-export function buildPlannedDay(dayRoute: DayRoute, { startDate, speedKnots }: Voyage): PlannedDay {
+// An edit leaves most days untouched, and their sun times with them.
+const calendarsByDay = new WeakMap<Day, { inputKey: string; calendar: DayCalendar | null }>();
+
+function getCalendar(dayRoute: DayRoute, startDate: string | null): DayCalendar | null {
+  const start = dayRoute.stops[0]?.waypoint;
+  const inputKey = `${startDate} ${dayRoute.dayNumber} ${start?.lat} ${start?.lon}`;
+  const cachedEntry = calendarsByDay.get(dayRoute.day);
+  if (cachedEntry?.inputKey === inputKey) return cachedEntry.calendar;
   const calendar = buildDayCalendar(dayRoute, startDate, findTimeZone);
+  calendarsByDay.set(dayRoute.day, { inputKey, calendar });
+  return calendar;
+}
+
+export function buildPlannedDay(dayRoute: DayRoute, { startDate, speedKnots }: Voyage): PlannedDay {
+  const calendar = getCalendar(dayRoute, startDate);
   const landStatuses = dayRoute.legs.map((leg) => checkLegForLand(leg).status);
   return {
     ...dayRoute,

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../domain/collections';
 import { CHART_THEMES } from '../render/chartThemes';
 import { blendColors } from '../render/paint';
 import { COLORS, getDayColor, type ColorScheme } from '../ui/theme';
@@ -19,8 +20,7 @@ const OUTLINE_WIDTH = 0.5;
 const DETOUR_UNDERLAY_OPACITY = 0.18;
 const HATCH_DASH: Dash = [2, 4];
 
-/** Returns the strokes of a leg's line, bottom first. */
-export function listLegStrokes({ dayNumber, emphasis, isDetour }: LegAppearance, scheme: ColorScheme): Stroke[] {
+function createLegStrokes({ dayNumber, emphasis, isDetour }: LegAppearance, scheme: ColorScheme): Stroke[] {
   const { width, casingWidth, opacity, dash } = LINE_METRICS[emphasis];
   const { fill, outline } = getDayColor(dayNumber, scheme);
   const casingColor = blendColors(CHART_THEMES[scheme].sea, COLORS[scheme].routeCasing, opacity);
@@ -31,6 +31,14 @@ export function listLegStrokes({ dayNumber, emphasis, isDetour }: LegAppearance,
   if (outline)
     strokes.push({ ...line, color: blendColors(casingColor, outline, opacity), width: width + 2 * OUTLINE_WIDTH });
   return [...strokes, { ...line, color: blendColors(casingColor, fill, opacity) }];
+}
+
+const strokesByAppearance = new Map<string, Stroke[]>();
+
+/** Returns the strokes of a leg's line, bottom first. */
+export function listLegStrokes(appearance: LegAppearance, scheme: ColorScheme): Stroke[] {
+  const key = `${appearance.dayNumber} ${appearance.emphasis} ${appearance.isDetour} ${scheme}`;
+  return getOrCreate(strokesByAppearance, key, () => createLegStrokes(appearance, scheme));
 }
 
 /** Returns the strokes of the hatched band on the part of a leg that lies over land, bottom first. */

@@ -14,8 +14,11 @@ export function getItemAt<Item>(items: ArrayLike<Item>, index: number): Item {
   return item;
 }
 
+/** A `Map` or a `WeakMap`. */
+type Cache<Key, Value> = { get: (key: Key) => Value | undefined; set: (key: Key, value: Value) => unknown };
+
 /** Returns the value of `key` in `cache`, after storing the result of `createValue` if there is none. */
-export function getOrCreate<Key, Value>(cache: Map<Key, Value>, key: Key, createValue: () => Value): Value {
+export function getOrCreate<Key, Value>(cache: Cache<Key, Value>, key: Key, createValue: () => Value): Value {
   const value = cache.get(key) ?? createValue();
   cache.set(key, value);
   return value;

@@ -24,16 +24,32 @@ export function createObservable<Value>(initialValue: Value): WritableObservable
   };
 }
 
-/** Notifies whenever one of `sources` does. `getValue` must return the same value until a source changes. */
+/**
+ * Follows `sources`. While it has listeners it calls `calculateValue` once per change, however many of them read it.
+ * `calculateValue` must return the same value until a source changes.
+ */
 export function deriveObservable<Value>(
   sources: Pick<Observable<unknown>, 'subscribe'>[],
-  getValue: () => Value,
+  calculateValue: () => Value,
 ): Observable<Value> {
+  const latest = createObservable(calculateValue());
+  const updateValue = () => latest.setValue(calculateValue());
+  let listenerCount = 0;
+  let sourceUnsubscribers: (() => void)[] = [];
   return {
-    getValue,
+    getValue: () => (listenerCount > 0 ? latest.getValue() : calculateValue()),
     subscribe(listener) {
-      const unsubscribers = sources.map((source) => source.subscribe(listener));
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+      if (listenerCount === 0) {
+        sourceUnsubscribers = sources.map((source) => source.subscribe(updateValue));
+        updateValue();
+      }
+      listenerCount += 1;
+      const removeListener = latest.subscribe(listener);
+      return () => {
+        removeListener();
+        listenerCount -= 1;
+        if (listenerCount === 0) sourceUnsubscribers.forEach((unsubscribe) => unsubscribe());
+      };
     },
   };
 }

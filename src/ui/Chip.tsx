@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { radii, spacing, useTheme, type ColorName } from './theme';
@@ -12,7 +13,7 @@ const TONE_COLORS = {
 type ChipProps = { label: string; tone: keyof typeof TONE_COLORS; onPress: (anchor: Anchor) => void };
 
 /** A small button inside a row. Its touch target is taller than its fill. */
-export function Chip({ label, tone, onPress }: ChipProps) {
+export const Chip = memo(function Chip({ label, tone, onPress }: ChipProps) {
   const { colors } = useTheme();
   const { fill, text } = TONE_COLORS[tone];
   return (
@@ -24,7 +25,7 @@ export function Chip({ label, tone, onPress }: ChipProps) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', paddingVertical: spacing.xs },

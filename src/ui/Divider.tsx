@@ -1,12 +1,13 @@
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles, useTheme } from './theme';
 
 type DividerProps = { style?: StyleProp<ViewStyle> };
 
-export function Divider({ style }: DividerProps) {
+export const Divider = memo(function Divider({ style }: DividerProps) {
   const styles = useStyles();
   return <View style={[styles.divider, style]} />;
-}
+});
 
 /** The double rule under a screen's title. */
 export function HeaderDivider({ style }: DividerProps) {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import MapView, { type Region } from 'react-native-maps';
+import MapView, { MapMarker, type Region } from 'react-native-maps';
 import { convertToLatLng } from '../../src/device/map/mapRegion';
 import type { Coordinate } from '../../src/domain/geo';
 
@@ -20,8 +20,9 @@ export async function fireMapEvent(element: Element, eventName: string, nativeEv
   await act(async () => fireEvent(element, eventName, { nativeEvent, stopPropagation: () => undefined }));
 }
 
-/** Replaces the native camera command. Like MapKit, the stub reports the new region asynchronously. */
+/** Replaces the native commands. Like MapKit, the camera stub reports the new region asynchronously. */
 export function stubMapCommands() {
+  jest.spyOn(MapMarker.prototype, 'hideCallout').mockImplementation(() => undefined);
   return jest
     .spyOn(MapView.prototype, 'animateToRegion')
     .mockClear()

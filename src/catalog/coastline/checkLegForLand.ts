@@ -12,6 +12,8 @@ export type LandCheck =
 const MAX_CACHED_CHECK_COUNT = 20 * MAX_WAYPOINT_COUNT;
 
 const checksByEnds = new Map<string, LandCheck>();
+// The plan, the chart and the rows each ask about the same leg, and formatting its ends as a key is the slow part.
+const checksByLeg = new WeakMap<Leg, LandCheck>();
 
 function checkDirectLeg(from: Coordinate, to: Coordinate): LandCheck {
   const regionId = findCoveringRegionId(from, to);
@@ -20,11 +22,13 @@ function checkDirectLeg(from: Coordinate, to: Coordinate): LandCheck {
   return landSpans.length > 0 ? { status: 'crossesLand', landSpans } : { status: 'noCrossingFound' };
 }
 
+function checkEnds(from: Coordinate, to: Coordinate): LandCheck {
+  if (checksByEnds.size >= MAX_CACHED_CHECK_COUNT) checksByEnds.clear();
+  return getOrCreate(checksByEnds, `${from.lat},${from.lon},${to.lat},${to.lon}`, () => checkDirectLeg(from, to));
+}
+
 /** Memoized by the ends of the leg, so that an edit costs only the checks of the legs that it changes. */
 export function checkLegForLand(leg: Leg): LandCheck {
   if (leg.isDetour) return { status: 'noCrossingFound' };
-  if (checksByEnds.size >= MAX_CACHED_CHECK_COUNT) checksByEnds.clear();
-  const from = leg.from.waypoint;
-  const to = leg.to.waypoint;
-  return getOrCreate(checksByEnds, `${from.lat},${from.lon},${to.lat},${to.lon}`, () => checkDirectLeg(from, to));
+  return getOrCreate(checksByLeg, leg, () => checkEnds(leg.from.waypoint, leg.to.waypoint));
 }

@@ -1,6 +1,6 @@
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Callout, Marker } from 'react-native-maps';
+import { Callout, Marker, type MapMarker } from 'react-native-maps';
 import type { ChartViewProps } from '../../chart/ChartViewProps';
 import { PinView } from '../../chart/pins/PinView';
 import type { ScenePin } from '../../chart/scene/buildChartScene';
@@ -22,8 +22,17 @@ export const PinMarker = memo(function PinMarker(props: PinMarkerProps) {
   const [pinAtDragStart, setPinAtDragStart] = useState<ScenePin | null>(null);
   const markerPin = pinAtDragStart ?? pin;
   const layer = markerPin.isSelected ? MARKER_LAYERS.selectedPin : MARKER_LAYERS.pin;
+  const markerRef = useRef<MapMarker>(null);
+
+  function handlePress() {
+    // Even the empty callout takes the touches above the pin for as long as it is open.
+    markerRef.current?.hideCallout();
+    onPress(pin);
+  }
+
   return (
     <Marker
+      ref={markerRef}
       key={layer}
       testID={`pin-${pin.pinNumber}`}
       title={`Waypoint ${pin.pinNumber}, ${pin.name}`}
@@ -32,7 +41,7 @@ export const PinMarker = memo(function PinMarker(props: PinMarkerProps) {
       draggable
       isPreselected
       stopPropagation
-      onPress={() => onPress(pin)}
+      onPress={handlePress}
       onDragStart={() => {
         setPinAtDragStart(pin);
         onDragStart(pin.waypointId);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
@@ -14,7 +15,13 @@ type ToolbarButtonProps = {
 };
 
 /** Like a system bar button it keeps its size, and shows the large content viewer at accessibility text sizes. */
-export function ToolbarButton({ icon, label, isLabelShown = false, color, ...touchableProps }: ToolbarButtonProps) {
+export const ToolbarButton = memo(function ToolbarButton({
+  icon,
+  label,
+  isLabelShown = false,
+  color,
+  ...touchableProps
+}: ToolbarButtonProps) {
   return (
     <Touchable
       accessibilityLabel={label}
@@ -31,7 +38,7 @@ export function ToolbarButton({ icon, label, isLabelShown = false, color, ...tou
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

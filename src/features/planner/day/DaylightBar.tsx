@@ -2,7 +2,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path as SvgPath } from 'react-native-svg';
 import { formatClockTime } from '../../../domain/format';
@@ -11,17 +11,19 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { getDayColor, sizes, spacing, useTheme } from '../../../ui/theme';
 import { InlineAlert } from '../../../ui/InlineAlert';
-import { buildDaylightPaths, DAYLIGHT_VIEW_BOX, type TimeSpan } from '../../../ui/daylightPaths';
+import { buildDaylightPaths, DAYLIGHT_VIEW_BOX } from '../../../ui/daylightPaths';
 
 // Four of the bar's paths depend on the sun alone, and need no render during a slider gesture.
 const Path = memo(SvgPath);
 
 type DaylightBarProps = { schedule: DaySchedule; dayNumber: number };
 
-function DaylightGraphic({ schedule, dayNumber, daylightSpan }: DaylightBarProps & { daylightSpan: TimeSpan }) {
+const DaylightGraphic = memo(function DaylightGraphic({ schedule, dayNumber }: DaylightBarProps) {
   const { scheme, colors } = useTheme();
   const { fill: dayFill } = getDayColor(dayNumber, scheme);
-  const paths = buildDaylightPaths(schedule, daylightSpan);
+  const { daylight } = schedule;
+  if (daylight?.kind !== 'normal') return null;
+  const paths = buildDaylightPaths(schedule, { start: daylight.sunrise.minuteOfDay, end: daylight.sunset.minuteOfDay });
   const { width, height } = DAYLIGHT_VIEW_BOX;
   return (
     <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="none">
@@ -36,11 +38,13 @@ function DaylightGraphic({ schedule, dayNumber, daylightSpan }: DaylightBarProps
       <Path d={paths.darkBars} fill={colors.warning} />
     </Svg>
   );
-}
+});
 
 /** Shows the day's passage against its daylight. Without a start date it shows nothing. */
 export function DaylightBar({ schedule, dayNumber }: DaylightBarProps) {
   const { daylight, departureMinuteOfDay, arrivalMinuteOfDay, minutesBeforeSunrise, minutesAfterSunset } = schedule;
+  // The times render with the edit, and the drawing in a background render directly after it.
+  const drawnSchedule = useDeferredValue(schedule);
   if (!daylight) return null;
   if (daylight.kind !== 'normal') {
     const isNight = daylight.kind === 'polarNight';
@@ -58,11 +62,7 @@ export function DaylightBar({ schedule, dayNumber }: DaylightBarProps) {
   const arrival = formatClockTime(arrivalMinuteOfDay ?? departureMinuteOfDay);
   return (
     <View accessible accessibilityLabel={`Sunrise ${sunrise}, arrive ${arrival}, sunset ${sunset}`}>
-      <DaylightGraphic
-        schedule={schedule}
-        dayNumber={dayNumber}
-        daylightSpan={{ start: daylight.sunrise.minuteOfDay, end: daylight.sunset.minuteOfDay }}
-      />
+      <DaylightGraphic schedule={drawnSchedule} dayNumber={dayNumber} />
       <View style={styles.icons}>
         <Icon glyph={Sunrise} color={minutesBeforeSunrise > 0 ? 'warning' : 'textSecondary'} size={sizes.smallIcon} />
         <Icon glyph={Sunset} color={minutesAfterSunset > 0 ? 'warning' : 'textSecondary'} size={sizes.smallIcon} />

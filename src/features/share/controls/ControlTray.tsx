@@ -18,7 +18,6 @@ function TabBar({ selectedTitle, onSelect }: { selectedTitle: string; onSelect: 
   return (
     <ScrollView
       horizontal
-      accessibilityRole="tablist"
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       style={styles.tabBar}
@@ -30,7 +29,6 @@ function TabBar({ selectedTitle, onSelect }: { selectedTitle: string; onSelect: 
         return (
           <Touchable
             key={title}
-            accessibilityRole="tab"
             accessibilityLabel={title}
             aria-selected={isSelected}
             onPress={() => onSelect(title)}
