@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { CoastlineChart } from '../src/chart/CoastlineChart';
 import type { Point } from '../src/domain/geo';
-import { OFFLINE_DEBOUNCE_MS } from '../src/features/planner/chart/useChartSource';
+import { OFFLINE_DEBOUNCE_MS } from '../src/features/planner/chart/useDebouncedConnectivity';
 import { renderImage } from '../src/render/renderImage';
 import { getDayColor } from '../src/ui/theme';
 import { createTestServices } from './support/createTestServices';

@@ -3,7 +3,7 @@ import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { checkLegForLand } from '../../../catalog';
 import { getItemAt } from '../../../domain/collections';
-import { describeDuration, describeLeg, formatClockTime, formatLeg, type UnitSystem } from '../../../domain/format';
+import { describeDuration, describeLeg, formatClockTime, type UnitSystem } from '../../../domain/format';
 import type { LegTimes } from '../../../domain/schedule';
 import type { Leg } from '../../../domain/voyage';
 import { useSetting } from '../../../store/hooks';
