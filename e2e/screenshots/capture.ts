@@ -1,16 +1,20 @@
 import type { Page } from '@playwright/test';
 import { test as baseTest } from '../support/test';
 
-const IPHONE_SAFE_AREA = { top: 59, bottom: 34 };
+const IPHONE_SAFE_AREAS: Record<string, object> = {
+  iphone: { top: 59, bottom: 34 },
+  iphoneLandscape: { left: 59, right: 59, bottom: 21 },
+};
 const IPAD_SAFE_AREA = { top: 24, bottom: 20 };
-const STABILITY_INTERVAL_MS = 700;
+const STABILITY_INTERVAL_MS = 500;
 const MAX_CAPTURE_ATTEMPT_COUNT = 12;
 
 /** Playwright's `test`, with the safe area of the project's device. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest, testInfo) => {
     const session = await page.context().newCDPSession(page);
-    const insets = testInfo.project.name.startsWith('iphone') ? IPHONE_SAFE_AREA : IPAD_SAFE_AREA;
+    const [deviceName = ''] = testInfo.project.name.split('-');
+    const insets = IPHONE_SAFE_AREAS[deviceName] ?? IPAD_SAFE_AREA;
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await runTest(page);
   },

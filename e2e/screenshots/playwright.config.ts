@@ -6,6 +6,8 @@ const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
 
 export default defineConfig({
   ...baseConfig,
+  fullyParallel: true,
+  workers: '75%',
   testDir: '.',
   testMatch: '*.screenshots.ts',
   projects: Object.entries(VIEWPORTS).flatMap(([deviceName, viewport]) =>

@@ -10,6 +10,7 @@ export const VIEWPORTS = {
   ipadPortrait: { width: 834, height: 1194 },
   ipadMultitasking: { width: 320, height: 834 },
   iphone: { width: 393, height: 852 },
+  iphoneLandscape: { width: 852, height: 393 },
 };
 
 export const launchOptions: LaunchOptions = {

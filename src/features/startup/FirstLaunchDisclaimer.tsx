@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import shipIllustration from '../../../assets/illustrations/ship.png';
@@ -28,6 +28,8 @@ const STATEMENTS = [
   { icon: Lock, title: 'Your plans stay with you', text: 'No account, no location tracking and no usage data.' },
 ];
 
+/** In a shorter window the illustration would push the statements out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
 const RAY_COUNT = 32;
 const RAYS_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
   const angle = (2 * Math.PI * index) / RAY_COUNT;
@@ -59,7 +61,8 @@ export function FirstLaunchDisclaimer() {
   const styles = useStyles();
   const store = useAppStore();
   const safeArea = useSafeAreaInsets();
-  const { isWide } = useLayout();
+  const { isWide, isTextVeryLarge } = useLayout();
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && !isTextVeryLarge;
   const cardStyle = isWide
     ? [styles.dialog, { marginBottom: safeArea.bottom }]
     : [styles.sheet, { paddingBottom: safeArea.bottom }];
@@ -72,7 +75,7 @@ export function FirstLaunchDisclaimer() {
     >
       <View style={[styles.card, cardStyle]}>
         <ScrollView alwaysBounceVertical={false}>
-          <DisclaimerIllustration />
+          {hasRoomForIllustration && <DisclaimerIllustration />}
           <View style={styles.statements}>
             <Text accessibilityRole="header" variant="display" style={styles.title}>
               For planning,{'\n'}

@@ -41,7 +41,10 @@ export function BottomSheetFrame({
       onLayout={({ nativeEvent }) => onFrameChange?.(nativeEvent.layout)}
       style={styles.position}
     >
-      <Animated.View style={[styles.sheet, { maxHeight, paddingBottom }, isTall && { height: maxHeight }, dragStyle]}>
+      <Animated.View
+        testID="sheet"
+        style={[styles.sheet, { maxHeight, paddingBottom }, isTall && { height: maxHeight }, dragStyle]}
+      >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} hitSlop={GRABBER_HIT_SLOP}>
             <Grabber />

@@ -1,14 +1,15 @@
 import { useEffect, useLayoutEffect, useState, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createInsetRect, type Rect } from '../../domain/geo';
 import { FadeInView } from '../FadeInView';
 import { createStyles, radii, shadows, sizes, spacing } from '../theme';
 import type { Anchor } from '../Touchable';
 import { useKeyboardHeight } from '../useKeyboardHeight';
-import { calculatePopoverPosition } from './popoverPosition';
+import { calculatePopoverPosition, findArrowY } from './popoverPosition';
 
 const TALL_POPOVER_HEIGHT = 560;
+const ARROW_SIZE = 18;
 
 export type SheetFrameProps = PropsWithChildren<{
   anchor: Anchor;
@@ -39,6 +40,7 @@ export function PopoverFrame({ anchor, fallbackAnchorFrame, isTall, onFrameChang
     left: safeArea.left + spacing.md,
   });
   const { x, y } = calculatePopoverPosition({ width: sizes.popoverWidth, height }, anchorFrame, bounds);
+  const arrowY = findArrowY({ x, y, width: sizes.popoverWidth, height }, anchorFrame);
 
   useEffect(() => {
     if (height > 0) onFrameChange?.({ x, y, width: sizes.popoverWidth, height });
@@ -46,10 +48,12 @@ export function PopoverFrame({ anchor, fallbackAnchorFrame, isTall, onFrameChang
 
   return (
     <FadeInView
+      testID="sheet"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.popover, isTall && styles.tall, { left: x, top: y, maxHeight: bounds.height }]}
     >
-      {children}
+      {arrowY !== null && <View style={[styles.arrow, { top: arrowY - ARROW_SIZE / 2 }]} />}
+      <View style={styles.content}>{children}</View>
     </FadeInView>
   );
 }
@@ -65,6 +69,25 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.panel,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderBottomLeftRadius: radii.popover,
+    borderBottomRightRadius: radii.popover,
+  },
+  arrow: {
+    position: 'absolute',
+    right: -ARROW_SIZE / 2,
+    width: ARROW_SIZE,
+    height: ARROW_SIZE,
+    borderTopRightRadius: spacing.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    transform: [{ rotate: '45deg' }],
   },
   tall: { height: TALL_POPOVER_HEIGHT },
 }));

@@ -1,4 +1,5 @@
 import { clampNumber, type Point, type Rect, type Size } from '../../domain/geo';
+import { radii } from '../theme';
 
 const ANCHOR_GAP = 16;
 
@@ -21,4 +22,12 @@ export function calculatePopoverPosition(size: Size, anchorFrame: Rect | null, b
     x: clampNumber(x, bounds.x, bounds.x + bounds.width - size.width),
     y: clampNumber(y, bounds.y, Math.max(bounds.y, bounds.y + bounds.height - size.height)),
   };
+}
+
+/** Returns where on its right edge the popover points at `anchorFrame`, or `null` when the anchor is not beside it. */
+export function findArrowY(popoverFrame: Rect, anchorFrame: Rect | null): number | null {
+  if (!anchorFrame || anchorFrame.x < popoverFrame.x + popoverFrame.width) return null;
+  const arrowY = anchorFrame.y + anchorFrame.height / 2 - popoverFrame.y;
+  const minDistanceFromCorner = 1.5 * radii.popover;
+  return arrowY >= minDistanceFromCorner && arrowY <= popoverFrame.height - minDistanceFromCorner ? arrowY : null;
 }

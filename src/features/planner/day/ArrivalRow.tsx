@@ -10,7 +10,7 @@ import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import type { PlannedDay } from '../../../catalog/plannedDay';
-import { useDayValue } from '../state/usePlan';
+import { useDayValue, useLiveDayValue } from '../state/usePlan';
 import { ROW_COLLAPSE_DURATION_MS } from './dayMetrics';
 import { LiveDayText } from './LiveDayText';
 import { StopMarker } from './StopMarker';
@@ -28,6 +28,8 @@ type ArrivalRowProps = ArrivalDetailsProps & { waypointId: string; description: 
 
 function ArrivalDetails({ pinNumber, dayNumber, legIndex, name, ashoreMinutes }: ArrivalDetailsProps) {
   const isOvernight = useDayValue(dayNumber, ({ legs }) => legIndex === legs.length - 1);
+  const isAfterSunset = useLiveDayValue(dayNumber, ({ schedule }) => isOvernight && schedule.minutesAfterSunset > 0);
+  const arrivalColor = isOvernight ? 'textPrimary' : 'textSecondary';
   const { isTextLarge } = useLayout();
   const unit = useSetting('unit');
 
@@ -55,7 +57,7 @@ function ArrivalDetails({ pinNumber, dayNumber, legIndex, name, ashoreMinutes }:
         <View style={isTextLarge ? styles.largeTextTimes : styles.times}>
           <LiveDayText
             variant={isOvernight ? 'bodyStrong' : 'body'}
-            color={isOvernight ? 'textPrimary' : 'textSecondary'}
+            color={isAfterSunset ? 'warning' : arrivalColor}
             dayNumber={dayNumber}
             formatText={formatArrival}
           />

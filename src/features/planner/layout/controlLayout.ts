@@ -8,6 +8,8 @@ const LABELLED_NAVIGATION_WIDTH = 288;
 const LABELLED_SEARCH_WIDTH = 156;
 const ROSE_SIZE = 68;
 const LEGEND_SIZE = { width: 262, height: 44 };
+const MIN_UNWRAPPED_LEGEND_WIDTH = 250;
+const WRAPPED_LEGEND_HEIGHT = 58;
 /** The band at the bottom of Apple's map that holds its logo and legal link. */
 const MAP_ATTRIBUTION_HEIGHT = 30;
 const MIN_TABLET_CHART_SIZE = { width: 380, height: 600 };
@@ -20,7 +22,7 @@ export type ControlArrangement = 'tabletLandscape' | 'tabletPortrait' | 'phone';
 export type ControlFrames = Record<'navigation' | 'search' | 'history' | 'camera' | 'legend', Rect> & { rose?: Rect };
 export type ControlLayout = { arrangement: ControlArrangement; frames: ControlFrames };
 
-function chooseArrangement({ panelFrame, visibleFrame }: PlannerLayout): ControlArrangement {
+export function chooseArrangement({ panelFrame, visibleFrame }: PlannerLayout): ControlArrangement {
   const { width, height } = visibleFrame;
   if (!panelFrame || width < MIN_TABLET_CHART_SIZE.width || height < MIN_TABLET_CHART_SIZE.height) return 'phone';
   return width >= MIN_LANDSCAPE_CHART_WIDTH ? 'tabletLandscape' : 'tabletPortrait';
@@ -38,7 +40,8 @@ export function calculateControlLayout(layout: PlannerLayout, isAppleMapShown: b
   const pairSize = { width: 2 * BUTTON + GAP, height: BUTTON };
   const searchIcon = { x: right - BUTTON, y: top, width: BUTTON, height: BUTTON };
   const legendWidth = Math.min(LEGEND_SIZE.width, right - pairSize.width - spacing.xs - left);
-  const legend = { x: left, y: bottom - LEGEND_SIZE.height, width: legendWidth, height: LEGEND_SIZE.height };
+  const legendHeight = legendWidth < MIN_UNWRAPPED_LEGEND_WIDTH ? WRAPPED_LEGEND_HEIGHT : LEGEND_SIZE.height;
+  const legend = { x: left, y: bottom - legendHeight, width: legendWidth, height: legendHeight };
 
   if (arrangement === 'phone') {
     const navigation = { x: left, y: top, width: 3 * BUTTON + spacing.xs, height: BUTTON };

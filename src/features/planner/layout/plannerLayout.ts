@@ -7,6 +7,7 @@ const LARGE_TEXT_PANEL_WIDTH = 460;
 const MIN_CHART_WIDTH = 320;
 const PANEL_MARGIN = 14;
 const COLLAPSED_CONTENT_HEIGHT = 186;
+export const SPEED_BAR_HEIGHT = 68;
 
 export type LayoutInput = { size: Size; safeArea: Insets; isWide: boolean; isTextLarge: boolean; detent: Detent };
 

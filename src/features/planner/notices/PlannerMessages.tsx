@@ -10,14 +10,11 @@ import { VisibleToast } from '../../../ui/toast/ToastOutlet';
 import { useKeyboardHeight } from '../../../ui/useKeyboardHeight';
 import { useObservable } from '../../../ui/useObservable';
 import { useCommands } from '../editing/CommandsProvider';
+import { calculateMessageFrame } from '../layout/messageLayout';
 import { usePlannerLayout } from '../layout/usePlannerLayout';
-import { SPEED_BAR_HEIGHT } from '../panel/SpeedBar';
 import { useExportCommands } from '../state/ExportProvider';
 import { usePlannerState } from '../state/plannerState';
 import { SaveFailureBanner } from './SaveFailureBanner';
-
-/** Clears the bottom row of chart controls, also where it sits above Apple's attribution. */
-const BOTTOM_CONTROLS_HEIGHT = 84;
 
 function MoveHint({ waypointId }: { waypointId: string }) {
   const { startActivity, endActivity } = useCommands();
@@ -46,25 +43,18 @@ export function PlannerMessages() {
   const isRouting = useObservable(state.isRouting);
   const hasSaveFailed = useObservable(useAutosave().hasFailed);
   const { busyMessage } = useExportCommands();
-  const { visibleFrame, visibleInsets, isChartHidden } = usePlannerLayout();
+  const layout = usePlannerLayout();
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const coveredHeight = isChartHidden
-    ? safeArea.bottom + SPEED_BAR_HEIGHT
-    : visibleInsets.bottom + BOTTOM_CONTROLS_HEIGHT;
+  const { left, width, bottom } = calculateMessageFrame(layout, safeArea.bottom);
 
   return (
-    <View
-      style={[
-        styles.messages,
-        { left: visibleFrame.x, width: visibleFrame.width, bottom: Math.max(coveredHeight, keyboardHeight) },
-      ]}
-    >
+    <View style={[styles.messages, { left, width, bottom: Math.max(bottom, keyboardHeight) }]}>
       {activity?.kind === 'moveWaypoint' && <MoveHint waypointId={activity.waypointId} />}
       {isRouting && <MessagePill text="Finding a way around land…" />}
       {busyMessage !== null && <MessagePill text={busyMessage} />}
       <VisibleToast />
-      {hasSaveFailed && isChartHidden && <SaveFailureBanner />}
+      {hasSaveFailed && layout.isChartHidden && <SaveFailureBanner />}
     </View>
   );
 }

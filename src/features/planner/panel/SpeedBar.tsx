@@ -5,10 +5,9 @@ import { useSetting } from '../../../store/hooks';
 import { SpeedSlider } from '../../../ui/SpeedSlider';
 import { createStyles, spacing } from '../../../ui/theme';
 import { useCommands } from '../editing/CommandsProvider';
+import { SPEED_BAR_HEIGHT } from '../layout/plannerLayout';
 import { usePlannerState } from '../state/plannerState';
 import { useLiveValue } from '../state/usePlan';
-
-export const SPEED_BAR_HEIGHT = 68;
 
 export function SpeedBar() {
   const styles = useStyles();

@@ -17,6 +17,9 @@ import { useVoyageMenu } from './useVoyageMenu';
 const NAME_HIT_SLOP = { top: 14 };
 const DATE_HIT_SLOP = { bottom: 24 };
 
+// The collapsed sheet has a fixed height. Raising it shows the same text at full size.
+const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.35 };
+
 type VoyageTitleProps = {
   /** Follows the dates on the second line. */
   detail: string | null;
@@ -41,7 +44,7 @@ export function VoyageTitle({ detail, isSingleLine = false }: VoyageTitleProps) 
           onPress={(anchor) => startActivity({ kind: 'renameVoyage', anchor })}
           style={styles.line}
         >
-          <Text variant="title1" numberOfLines={isSingleLine ? 1 : 3} style={styles.text}>
+          <Text variant="title1" {...(isSingleLine && SINGLE_LINE_PROPS)} style={styles.text}>
             {name}
           </Text>
         </Touchable>
@@ -52,12 +55,7 @@ export function VoyageTitle({ detail, isSingleLine = false }: VoyageTitleProps) 
           style={styles.line}
         >
           <Icon glyph={Calendar} color="accent" size={sizes.inlineIcon} />
-          <Text
-            variant="footnoteMedium"
-            color="accent"
-            numberOfLines={isSingleLine ? 1 : undefined}
-            style={styles.text}
-          >
+          <Text variant="footnoteMedium" color="accent" {...(isSingleLine && SINGLE_LINE_PROPS)} style={styles.text}>
             {detail === null ? dates : `${dates} · ${detail}`}
           </Text>
         </Touchable>

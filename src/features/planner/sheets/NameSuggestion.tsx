@@ -30,7 +30,7 @@ export function NameSuggestion({
   return (
     <View style={styles.section}>
       <View style={styles.row}>
-        <Text selectable variant="footnote" color="textSecondary">
+        <Text selectable style={styles.position} variant="footnote" color="textSecondary">
           {formatPosition(coordinate)}
         </Text>
         <Button
@@ -54,6 +54,7 @@ export function NameSuggestion({
 const styles = StyleSheet.create({
   section: { paddingHorizontal: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  position: { paddingVertical: spacing.sm },
   button: { paddingHorizontal: 0 },
   outcome: { textAlign: 'right', marginTop: -spacing.sm, marginBottom: spacing.sm },
 });

@@ -33,33 +33,29 @@ export function WaypointActions({ waypoint, name, canEndDay, hasDetour, submitFo
 
   return (
     <View style={styles.actions}>
-      <View style={styles.row}>
-        {canEndDay &&
-          renderAction('End day here', AnchorIcon, () =>
-            commands.editor.applyAddition((voyage) => endDayAtWaypoint(voyage, waypointId)),
-          )}
-        {renderAction('Move', Move, () => commands.startActivity({ kind: 'moveWaypoint', waypointId }))}
-        <Button
-          label="Delete"
-          icon={Trash}
-          color="danger"
-          onPress={() => commands.deleteWaypoint(waypointId)}
-          style={styles.button}
-        />
-      </View>
-      <View style={styles.row}>
-        {renderAction('Add as next stop', Plus, () => commands.addWaypoint(waypoint, name && cleanText(name)))}
-        {renderAction('Insert before', MapPinPlus, () =>
-          commands.startActivity({ kind: 'search', purpose: { kind: 'insert', waypointId }, anchor }),
+      {canEndDay &&
+        renderAction('End day here', AnchorIcon, () =>
+          commands.editor.applyAddition((voyage) => endDayAtWaypoint(voyage, waypointId)),
         )}
-        {hasDetour && renderAction('Make leg straight', MoveUpRight, () => commands.straightenLeg(waypointId))}
-      </View>
+      {renderAction('Move', Move, () => commands.startActivity({ kind: 'moveWaypoint', waypointId }))}
+      <Button
+        label="Delete"
+        icon={Trash}
+        color="danger"
+        onPress={() => commands.deleteWaypoint(waypointId)}
+        style={styles.button}
+      />
+
+      {renderAction('Add as next stop', Plus, () => commands.addWaypoint(waypoint, name && cleanText(name)))}
+      {renderAction('Insert before', MapPinPlus, () =>
+        commands.startActivity({ kind: 'search', purpose: { kind: 'insert', waypointId }, anchor }),
+      )}
+      {hasDetour && renderAction('Make leg straight', MoveUpRight, () => commands.straightenLeg(waypointId))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
 });
