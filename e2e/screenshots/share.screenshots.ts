@@ -4,6 +4,8 @@ import { buildVirginIslandsWeek } from '../../test/support/voyageBuilders';
 import { openPreview } from '../support/preview';
 import { captureScreenshot, test } from './capture';
 
+const weekWithDetours = routeAllLegs(buildVirginIslandsWeek());
+
 /** A portrait window shows one control at a time, behind tabs. */
 async function revealControl(page: Page, title: string): Promise<void> {
   const tab = page.getByRole('button', { name: title });
@@ -21,7 +23,7 @@ async function capturePreview(page: Page, previewName: string, screenshotName: s
 }
 
 test('share card', async ({ page }) => {
-  await openPreview(page, { path: '/share', voyages: [routeAllLegs(buildVirginIslandsWeek())], selectedDayNumber: 6 });
+  await openPreview(page, { path: '/share', voyages: [weekWithDetours], selectedDayNumber: 6 });
   await capturePreview(page, 'Admiralty post preview', 'share');
 
   await revealControl(page, 'Caption');
@@ -39,15 +41,20 @@ test('share card', async ({ page }) => {
   await capturePreview(page, 'Night Watch story preview, To Jost Van Dyke', 'share-day-story');
 });
 
-test('share card with large text and legs that cross land', async ({ page }) => {
-  await openPreview(page, { path: '/share?fontScale=1.9', voyages: [buildVirginIslandsWeek()] });
+test('share card with legs that cross land', async ({ page }) => {
+  await openPreview(page, { path: '/share', voyages: [buildVirginIslandsWeek()] });
+  await capturePreview(page, 'Admiralty post preview', 'share-land-warning');
+});
+
+test('share card with large text', async ({ page }) => {
+  await openPreview(page, { path: '/share?fontScale=1.9', voyages: [weekWithDetours] });
   await revealControl(page, 'Illustration');
   await capturePreview(page, 'Admiralty post preview', 'share-large-text');
 });
 
 test('share card in a short landscape window', async ({ page }) => {
   await page.setViewportSize({ width: 667, height: 375 });
-  await openPreview(page, { path: '/share', voyages: [buildVirginIslandsWeek()] });
+  await openPreview(page, { path: '/share', voyages: [weekWithDetours] });
   await capturePreview(page, 'Admiralty post preview', 'share-short-window');
 });
 

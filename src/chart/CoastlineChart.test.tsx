@@ -2,7 +2,7 @@ import { Picture } from '@shopify/react-native-skia';
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { buildScene, CHART_SIZE, getCoordinateAt, matchNumbers, OPEN_SEA_CAMERA } from '../../test/support/chartScenes';
-import { readPixelColor } from '../../test/support/readPixelColor';
+import { getPixelColor, readBitmap } from '../../test/support/pixels';
 import { listRenderedPinNumbers, renderChart, type ChartEnvironment } from '../../test/support/renderChart';
 import { CHART_THEMES } from '../render/chartThemes';
 import { renderImage } from '../render/renderImage';
@@ -38,8 +38,8 @@ function hasIslandLettering(): boolean {
 
 /** Returns the distinct colours of the 40 pixels to the right of the centre of the canvas. */
 function listCenterColors(): string[] {
-  const image = captureCanvas(1);
-  const colors = Array.from({ length: 40 }, (_, index) => readPixelColor(image, { ...CENTER, x: CENTER.x + index }));
+  const bitmap = readBitmap(captureCanvas(1));
+  const colors = Array.from({ length: 40 }, (_, index) => getPixelColor(bitmap, { ...CENTER, x: CENTER.x + index }));
   return [...new Set(colors)];
 }
 
@@ -96,6 +96,29 @@ describe('drawing', () => {
     ]);
     await renderBuiltInChart({ scene, initialCamera: { lat: 5, lon: 179.99, zoom: 10 } });
     expect(listCenterColors()).toEqual([DAY_COLOR]);
+  });
+});
+
+describe('a new detour', () => {
+  // This pixel is on the 4-point line and clear of the graticule.
+  const readDirectLegColor = () => getPixelColor(readBitmap(captureCanvas(1)), { x: 340, y: 241 });
+
+  async function replaceLegWithDetour() {
+    const chart = await renderBuiltInChart({ scene: buildScene([[west, east]]) });
+    const detour = { from: west, to: east, points: [getCoordinateAt(320, 60)] };
+    chart.updateProps({ scene: buildScene([[west, { ...east, detour }]]) });
+  }
+
+  it('shows the direct leg translucent during the crossfade', async () => {
+    await replaceLegWithDetour();
+    await advanceTime(120);
+    expect([DAY_COLOR, CHART_THEMES.light.sea]).not.toContain(readDirectLegColor());
+  });
+
+  it('shows no direct leg after the crossfade', async () => {
+    await replaceLegWithDetour();
+    await advanceTime(300);
+    expect(readDirectLegColor()).toBe(CHART_THEMES.light.sea);
   });
 });
 

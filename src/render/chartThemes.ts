@@ -15,6 +15,8 @@ export type ChartTheme = {
   waterLabel: string;
   /** For an island's name that lies on water, where `landLabel` has too little contrast against the sea. */
   offshoreLabel?: string;
+  /** The opacity of `sea` over a pack's raster tiles, which come in light colours only. */
+  rasterScrimOpacity?: number;
 };
 
 type ChartThemeId = 'light' | 'dark' | 'admiralty' | 'nightWatch' | 'lagoon' | 'sundowner';
@@ -43,6 +45,7 @@ export const CHART_THEMES: Record<ChartThemeId, ChartTheme> = {
     coast: '#B8B294',
     landLabel: '#CFC9B2',
     waterLabel: '#86AFC8',
+    rasterScrimOpacity: 0.62,
   },
   admiralty: {
     sea: '#F3EAD3',

@@ -1,13 +1,6 @@
 import { listAdjacentPairs, sumBy } from '../domain/collections';
-import {
-  calculatePointDistance,
-  clampNumber,
-  createCenteredRect,
-  interpolatePoint,
-  type Point,
-  type Rect,
-  type Size,
-} from '../domain/geo';
+import { calculatePointDistance, clampNumber, interpolatePoint, type Point, type Rect, type Size } from '../domain/geo';
+import { expandRect, getSegmentBounds } from './rects';
 
 /** A coarse bitmap of an area in screen points, for finding free positions. A cell is 1 when it is covered. */
 export type Mask = { cellSize: number; columnCount: number; rows: Uint8Array[] };
@@ -35,10 +28,7 @@ export function coverRect(mask: Mask, rect: Rect): void {
 function coverSegment(mask: Mask, from: Point, to: Point, width: number): void {
   const length = calculatePointDistance(from, to);
   const middle = interpolatePoint(from, to, 0.5);
-  const bounds = createCenteredRect(middle, {
-    width: Math.abs(to.x - from.x) + width,
-    height: Math.abs(to.y - from.y) + width,
-  });
+  const bounds = expandRect(getSegmentBounds(from, to), width / 2);
   if (length <= 2 * mask.cellSize) return coverRect(mask, bounds);
   // Halving skips the parts of a long segment that lie outside the mask.
   const { rows, startColumn, endColumn } = findCells(mask, bounds);

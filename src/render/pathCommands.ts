@@ -12,11 +12,13 @@ export function tracePolyline(points: readonly Point[]): PathCommand[] {
   return points.map(({ x, y }, index) => [index === 0 ? PathVerb.Move : PathVerb.Line, x, y]);
 }
 
-function findCurveEnd(corner: Point, neighbor: Point, radius: number): Point {
+/** Returns the point `radius` from `corner` toward `neighbor`, or the middle of a shorter edge. */
+export function findCurveEnd(corner: Point, neighbor: Point, radius: number): Point {
+  'worklet';
   return interpolatePoint(corner, neighbor, Math.min(0.5, radius / calculatePointDistance(corner, neighbor)));
 }
 
-/** Replaces each inner corner that `isRounded` with a quadratic that reaches at most `radius` along its edges. */
+/** Replaces each inner corner that `isRounded` with a quadratic that extends at most `radius` along its edges. */
 export function traceRoundedPolyline<Vertex extends Point>(
   points: readonly Vertex[],
   radius: number,

@@ -27,10 +27,6 @@ export function movePoint(point: Point, direction: Point, distance: number): Poi
   return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
 }
 
-export function getRectCenter({ x, y, width, height }: Rect): Point {
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 /** A negative `margin` shrinks the rectangle. */
 export function expandRect({ x, y, width, height }: Rect, margin: number): Rect {
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
@@ -38,6 +34,15 @@ export function expandRect({ x, y, width, height }: Rect, margin: number): Rect 
 
 export function createSquare({ x, y }: Point, halfSide: number): Rect {
   return expandRect({ x, y, width: 0, height: 0 }, halfSide);
+}
+
+export function getSegmentBounds(from: Point, to: Point): Rect {
+  return {
+    x: Math.min(from.x, to.x),
+    y: Math.min(from.y, to.y),
+    width: Math.abs(to.x - from.x),
+    height: Math.abs(to.y - from.y),
+  };
 }
 
 export function containsRect(outer: Rect, inner: Rect): boolean {

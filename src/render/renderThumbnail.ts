@@ -18,16 +18,18 @@ export type ThumbnailSubject = {
 
 const PIXEL_RATIO = 2;
 const MAX_ZOOM = 11;
+/** In points. Without its islets, a chain of cays would vanish from a thumbnail this small. */
+const MAX_FULL_DETAIL_HEIGHT = 100;
 
-/** `singleDayColor` is the number of the day whose colour every leg takes. */
-export function buildThumbnailOverlay(route: VoyageRoute, scheme: ColorScheme, singleDayColor?: number): RouteOverlay {
+/** `colorDayNumber` is the number of the day whose colour every leg takes. */
+export function buildThumbnailOverlay(route: VoyageRoute, scheme: ColorScheme, colorDayNumber?: number): RouteOverlay {
   const lines = route.legs.map(({ path, to }) => {
-    const { fill, outline } = getDayColor(singleDayColor ?? to.dayNumber, scheme);
+    const { fill, outline } = getDayColor(colorDayNumber ?? to.dayNumber, scheme);
     return { path, color: fill, outlineColor: outline, width: 1.9 };
   });
   const pins = [...route.stops.slice(0, 1), ...listOvernightStops(route)].map(
     ({ waypoint: { lat, lon }, dayNumber }) => {
-      const { fill, numeral } = getDayColor(singleDayColor ?? dayNumber, scheme);
+      const { fill, numeral } = getDayColor(colorDayNumber ?? dayNumber, scheme);
       return { coordinate: { lat, lon }, color: fill, symbolColor: numeral };
     },
   );
@@ -42,8 +44,9 @@ export function renderThumbnail(
 ): string {
   const insets = createUniformInsets(paddingRatio * Math.min(size.width, size.height));
   const viewport = createViewport(fitCamera(coordinates, size, insets, MAX_ZOOM), size);
+  const detail = { isStillImage: true, isThumbnail: true, hasFullDetail: size.height <= MAX_FULL_DETAIL_HEIGHT };
   return renderPngDataUri(size, PIXEL_RATIO, (canvas) => {
-    drawBaseChart(canvas, { viewport, theme, pixelRatio: PIXEL_RATIO, isStillImage: true, isThumbnail: true });
+    drawBaseChart(canvas, { viewport, theme, pixelRatio: PIXEL_RATIO, ...detail });
     if (!overlay) return;
     drawRouteLines(canvas, overlay, viewport);
     drawPinDiscs(canvas, layoutPins(overlay, viewport), overlay);

@@ -28,9 +28,9 @@ function listCenterLineColors(bitmap: Bitmap): string[] {
   return [...new Set(colors)];
 }
 
-function renderRouteThumbnail({ days }: Voyage, singleDayColor?: number): Bitmap {
+function renderRouteThumbnail({ days }: Voyage, colorDayNumber?: number): Bitmap {
   const route = buildRoute(days);
-  const overlay = buildThumbnailOverlay(route, 'light', singleDayColor);
+  const overlay = buildThumbnailOverlay(route, 'light', colorDayNumber);
   return decodeDataUri(
     renderThumbnail({ coordinates: listRouteCoordinates(route), paddingRatio: 0.1, overlay }, SIZE, CHART_THEMES.light),
   );
@@ -48,7 +48,7 @@ describe('renderThumbnail', () => {
     expect(listCenterLineColors(renderRouteThumbnail(buildVoyage([[WEST], [EAST]])))).toEqual([getDayFill(2)]);
   });
 
-  it('draws every day in singleDayColor', () => {
+  it('draws every day in colorDayNumber', () => {
     expect(listCenterLineColors(renderRouteThumbnail(buildVoyage([[WEST], [EAST]]), 3))).toEqual([getDayFill(3)]);
   });
 });

@@ -1,4 +1,5 @@
 import { Skia, TextAlign, type SkCanvas, type SkParagraph, type SkParagraphBuilder } from '@shopify/react-native-skia';
+import { getOrCreate } from '../domain/collections';
 import type { Point } from '../domain/geo';
 import type { SerifFamily } from '../ui/theme';
 import { withPaint, type PaintOptions } from './paint';
@@ -34,9 +35,8 @@ function createBuilder(typefaces: Typefaces, align: Alignment, maxLines: number)
 /** A native builder has no `dispose` method, so one builder per paragraph style is reused. */
 function getEmptyBuilder(typefaces: Typefaces, { align = 'left', maxLineCount = 1 }: TextBlock): SkParagraphBuilder {
   const key = `${align}/${maxLineCount}`;
-  const builders = builderCache.get(typefaces) ?? new Map<string, SkParagraphBuilder>();
-  const builder = builders.get(key) ?? createBuilder(typefaces, align, maxLineCount);
-  builderCache.set(typefaces, builders.set(key, builder));
+  const builders = getOrCreate(builderCache, typefaces, () => new Map<string, SkParagraphBuilder>());
+  const builder = getOrCreate(builders, key, () => createBuilder(typefaces, align, maxLineCount));
   builder.reset();
   return builder;
 }

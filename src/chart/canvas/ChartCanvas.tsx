@@ -1,7 +1,7 @@
 import { Canvas, Picture, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { ChartCamera } from '../camera/useChartCamera';
 import type { PinPosition } from '../gestures/pinTargets';
@@ -9,7 +9,7 @@ import type { ChartSource } from '../tiles/renderChartTile';
 import { useChartTiles } from '../tiles/useChartTiles';
 import { recordPicture, type ChartPicture } from './chartPicture';
 import { drawFrame } from './drawFrame';
-import type { RouteLine } from './drawRoute';
+import type { RouteLines } from './drawRoute';
 import { usePlainLand } from './usePlainLand';
 
 /** `Canvas` reads the picture on the JavaScript thread when it mounts, so a replaced picture must outlive that read. */
@@ -19,7 +19,7 @@ type ChartCanvasProps = {
   camera: ChartCamera;
   source: ChartSource;
   lettering: SharedValue<ChartPicture | null>;
-  routeLines: SharedValue<RouteLine[]>;
+  routeLines: DerivedValue<RouteLines>;
   draggedPin: SharedValue<PinPosition | null>;
 };
 

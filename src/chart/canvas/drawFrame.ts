@@ -6,7 +6,7 @@ import { drawImage } from '../tiles/drawImage';
 import type { ChartTile } from '../tiles/tileCache';
 import { getTileRect } from '../tiles/tileGrid';
 import { drawChartPicture, type ChartPicture } from './chartPicture';
-import { drawRoute, type RouteLine } from './drawRoute';
+import { drawRoute, type RouteLines } from './drawRoute';
 
 type Frame = {
   viewport: Viewport;
@@ -15,7 +15,7 @@ type Frame = {
   plainLand: ChartPicture | null;
   tiles: readonly ChartTile[];
   lettering: ChartPicture | null;
-  routeLines: readonly RouteLine[];
+  routeLines: RouteLines;
   draggedPin: PinPosition | null;
 };
 

@@ -4,7 +4,7 @@ import type { ColorScheme } from '../../ui/theme';
 import type { PinPosition } from '../gestures/pinTargets';
 import { listLandSpanStrokes, listLegStrokes, sortLegsBottomToTop, type Stroke } from '../legStrokes';
 import type { SceneLeg } from '../scene/buildChartScene';
-import { convertWorldPathToScreen, projectPath } from '../scene/projectPath';
+import { convertWorldPathToScreen, projectPath } from '../../render/projectPath';
 import { roundCorners, strokePolyline } from './strokePolyline';
 
 const CORNER_RADIUS = 12;
@@ -13,6 +13,9 @@ const CLIP_MARGIN = 16;
 
 /** The line of a leg has the IDs of its two waypoints. A band over land has none. */
 export type RouteLine = { worldPath: Point[]; strokes: Stroke[]; fromWaypointId?: string; toWaypointId?: string };
+
+/** As `fadeProgress` runs from 0 to 1, `replacedLines` fade out and the lines that end at their waypoints fade in. */
+export type RouteLines = { lines: RouteLine[]; replacedLines: RouteLine[]; fadeProgress: number };
 
 /** Returns the lines bottom first. */
 export function listRouteLines(legs: readonly SceneLeg[], scheme: ColorScheme): RouteLine[] {
@@ -36,7 +39,7 @@ function attachToDraggedPin({ worldPath, fromWaypointId, toWaypointId }: RouteLi
 
 export function drawRoute(
   canvas: SkCanvas,
-  routeLines: readonly RouteLine[],
+  { lines, replacedLines, fadeProgress }: RouteLines,
   draggedPin: PinPosition | null,
   viewport: Viewport,
 ): void {
@@ -48,10 +51,16 @@ export function drawRoute(
     height: viewport.height + 2 * CLIP_MARGIN,
   };
   const paint = Skia.Paint();
-  for (const line of routeLines) {
+  const drawLine = (line: RouteLine, opacity: number) => {
     const worldPath = draggedPin ? attachToDraggedPin(line, draggedPin) : line.worldPath;
     const points = roundCorners(convertWorldPathToScreen(worldPath, viewport), CORNER_RADIUS);
-    strokePolyline(canvas, points, { strokes: line.strokes, bounds, paint });
+    strokePolyline(canvas, points, { strokes: line.strokes, opacity, bounds, paint });
+  };
+  const fadingEndIds = replacedLines.map((line) => line.toWaypointId);
+  for (const line of replacedLines) drawLine(line, 1 - fadeProgress);
+  for (const line of lines) {
+    const isFadingIn = line.toWaypointId !== undefined && fadingEndIds.includes(line.toWaypointId);
+    drawLine(line, isFadingIn ? fadeProgress : 1);
   }
   paint.dispose();
 }

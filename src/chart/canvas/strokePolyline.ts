@@ -1,5 +1,6 @@
 import { Skia, StrokeCap, type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
 import { calculatePointDistance, interpolatePoint, type Point, type Rect } from '../../domain/geo';
+import { findCurveEnd } from '../../render/pathCommands';
 import type { Dash, Stroke } from '../legStrokes';
 import { clipSegment, measureSegment, type Segment } from '../scene/segments';
 
@@ -11,17 +12,15 @@ type VisibleSegment = Segment & { startDistance: number };
 
 const CURVE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
-/** Replaces each inner corner with samples of a quadratic that reaches at most `radius` along its two segments. */
+/** Replaces each inner corner with samples of a quadratic that extends at most `radius` along its two segments. */
 export function roundCorners(points: readonly Point[], radius: number): Point[] {
   'worklet';
   return points.flatMap((corner, index) => {
     const previous = points[index - 1];
     const next = points[index + 1];
     if (!previous || !next) return [corner];
-    const findCurveEnd = (neighbor: Point) =>
-      interpolatePoint(corner, neighbor, Math.min(0.5, radius / calculatePointDistance(corner, neighbor)));
-    const start = findCurveEnd(previous);
-    const end = findCurveEnd(next);
+    const start = findCurveEnd(corner, previous, radius);
+    const end = findCurveEnd(corner, next, radius);
     return CURVE_FRACTIONS.map((fraction) =>
       interpolatePoint(interpolatePoint(start, corner, fraction), interpolatePoint(corner, end, fraction), fraction),
     );
@@ -61,13 +60,14 @@ function splitIntoDashes(segment: VisibleSegment, [dashLength, gapLength]: Dash)
 export function strokePolyline(
   canvas: SkCanvas,
   points: readonly Point[],
-  { strokes, bounds, paint }: { strokes: readonly Stroke[]; bounds: Rect; paint: SkPaint },
+  { strokes, opacity, bounds, paint }: { strokes: readonly Stroke[]; opacity: number; bounds: Rect; paint: SkPaint },
 ): void {
   'worklet';
   const segments = clipPolyline(points, bounds);
   if (segments.length === 0) return;
   for (const { color, width, cap, dash } of strokes) {
     paint.setColor(Skia.Color(color));
+    paint.setAlphaf(opacity);
     paint.setStrokeWidth(width);
     paint.setStrokeCap(cap === 'round' ? StrokeCap.Round : StrokeCap.Butt);
     const lines = dash ? segments.flatMap((segment) => splitIntoDashes(segment, dash)) : segments;

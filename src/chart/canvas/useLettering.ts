@@ -7,7 +7,7 @@ import { useTypefaces } from '../../render/typefaces';
 import { useStableCallback } from '../../ui/useStableCallback';
 import { isSameView } from '../camera/viewportMath';
 import { hasWorldCoastline } from '../chartCoverage';
-import type { LabelLayout } from '../labels/placeLabels';
+import type { LabelLayout } from '../labels/layoutLabels';
 import { loadRasterTiles } from '../tiles/rasterTiles';
 import type { ChartSource } from '../tiles/renderChartTile';
 import { recordPicture, useChartPicture, type ChartPicture } from './chartPicture';

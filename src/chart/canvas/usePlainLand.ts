@@ -10,9 +10,9 @@ import type { ChartSource } from '../tiles/renderChartTile';
 import { recordPicture, useChartPicture, type ChartPicture } from './chartPicture';
 
 const UPDATE_INTERVAL_MS = 60;
-const MAX_ZOOM_DRIFT = 0.5;
+const MAX_ZOOM_DELTA = 0.5;
 /** As a fraction of the chart's width or height. */
-const MAX_CENTER_DRIFT = 0.25;
+const MAX_CENTER_DELTA = 0.25;
 
 function recordPlainLand(screenViewport: Viewport, { theme, isOnline }: ChartSource): ChartPicture {
   // One zoom level out covers twice the width and height of the screen.
@@ -24,12 +24,12 @@ function recordPlainLand(screenViewport: Viewport, { theme, isOnline }: ChartSou
   return { picture, viewport };
 }
 
-function hasDrifted(recorded: Viewport, current: Viewport): boolean {
+function isPictureStale(recorded: Viewport, current: Viewport): boolean {
   const worldSize = getWorldSize(current.zoom);
   return (
-    Math.abs(current.zoom - recorded.zoom) > MAX_ZOOM_DRIFT ||
-    Math.abs(current.x - recorded.x) * worldSize > current.width * MAX_CENTER_DRIFT ||
-    Math.abs(current.y - recorded.y) * worldSize > current.height * MAX_CENTER_DRIFT
+    Math.abs(current.zoom - recorded.zoom) > MAX_ZOOM_DELTA ||
+    Math.abs(current.x - recorded.x) * worldSize > current.width * MAX_CENTER_DELTA ||
+    Math.abs(current.y - recorded.y) * worldSize > current.height * MAX_CENTER_DELTA
   );
 }
 
@@ -43,7 +43,7 @@ export function usePlainLand(viewport: DerivedValue<Viewport>, source: ChartSour
     timeoutIdRef.current = undefined;
     const recorded = recordedRef.current;
     const currentViewport = viewport.get();
-    if (recorded?.source === source && !hasDrifted(recorded.viewport, currentViewport)) return;
+    if (recorded?.source === source && !isPictureStale(recorded.viewport, currentViewport)) return;
     recordedRef.current = { viewport: currentViewport, source };
     replacePicture(recordPlainLand(currentViewport, source));
   });

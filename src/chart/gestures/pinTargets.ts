@@ -17,7 +17,7 @@ export type PinPosition = Coordinate & { waypointId: string };
 /** `radius` is that of the drawn pin, in screen points. */
 export type PinTarget = PinPosition & { radius: number };
 
-/** Returns the topmost pin drawn at `point`, or else the nearest one within reach. `targets` is ordered top first. */
+/** Returns the topmost pin at `point`, or else the nearest within `HIT_RADIUS`. `targets` is ordered top first. */
 export function findPinAt(targets: readonly PinTarget[], point: Point, viewport: Viewport): PinTarget | null {
   'worklet';
   let nearestTarget: PinTarget | null = null;

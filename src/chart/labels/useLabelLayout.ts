@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createViewport, type Camera, type Insets } from '../../domain/geo';
 import type { ChartViewProps } from '../ChartViewProps';
 import { useChartFontScale } from '../useChartFontScale';
-import { placeLabels, type LabelLayout } from './placeLabels';
+import { layoutLabels, type LabelLayout } from './layoutLabels';
 
 type LayoutProps = Pick<ChartViewProps, 'scene' | 'size' | 'coveredInsets' | 'controlRects'>;
 
@@ -28,7 +28,7 @@ export function useLabelLayout(
   const labelledScene = scene.pins.some((pin) => pin.isActive) ? scene : deferredScene;
   return useMemo(() => {
     const viewport = createViewport(settledCamera, size);
-    return placeLabels(labelledScene, {
+    return layoutLabels(labelledScene, {
       viewport,
       coveredInsets: mergeInsets(coveredInsets, safeArea),
       controlRects,

@@ -5,7 +5,7 @@ import { convertCoordinateToScreen, type Viewport } from '../../domain/geo';
 import type { ChartLabel } from '../labels/ChartLabel';
 import { LabelView } from '../labels/LabelView';
 import { isLayoutValidAtZoom } from '../labels/labelVisibility';
-import type { LabelLayout } from '../labels/placeLabels';
+import type { LabelLayout } from '../labels/layoutLabels';
 
 const FADE_DURATION_MS = 150;
 

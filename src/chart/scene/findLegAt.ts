@@ -8,7 +8,7 @@ import {
   type Viewport,
 } from '../../domain/geo';
 import type { Leg } from '../../domain/voyage';
-import { convertPathToScreen } from './projectPath';
+import { convertPathToScreen } from '../../render/projectPath';
 
 /** In screen points. It is less than half a touch target, so that a waypoint can still be added close to a leg. */
 const LEG_HIT_DISTANCE = 14;

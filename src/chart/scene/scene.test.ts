@@ -76,7 +76,7 @@ describe('findLegAt', () => {
     expect(hit?.coordinate).toEqual(matchNumbers(getCoordinateAt(200, 100)));
   });
 
-  it('chooses the nearer of two legs within reach', () => {
+  it('chooses the nearer of two legs within the hit distance', () => {
     expect(findLegAt(legs, getCoordinateAt(290, 104), OPEN_SEA_VIEWPORT)?.leg).toBe(legs[0]);
   });
 

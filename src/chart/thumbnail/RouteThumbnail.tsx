@@ -10,7 +10,7 @@ import { ChartThumbnail } from './ChartThumbnail';
 type RouteThumbnailProps = {
   route: VoyageRoute;
   /** The number of the day whose colour every leg takes. */
-  singleDayColor?: number;
+  colorDayNumber?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -18,12 +18,12 @@ const ROUTE_PADDING_RATIO = 0.11;
 /** A voyage without waypoints shows the North Atlantic, from the Caribbean to the Mediterranean. */
 const EMPTY_ROUTE_SUBJECT: ThumbnailSubject = { coordinates: getCorners([-85, 8, 30, 50]), paddingRatio: 0 };
 
-export function RouteThumbnail({ route, singleDayColor, style }: RouteThumbnailProps) {
+export function RouteThumbnail({ route, colorDayNumber, style }: RouteThumbnailProps) {
   const { scheme } = useTheme();
   const subject = useMemo(() => {
     if (route.stops.length === 0) return EMPTY_ROUTE_SUBJECT;
-    const overlay = buildThumbnailOverlay(route, scheme, singleDayColor);
+    const overlay = buildThumbnailOverlay(route, scheme, colorDayNumber);
     return { coordinates: listOverlayCoordinates(overlay), paddingRatio: ROUTE_PADDING_RATIO, overlay };
-  }, [route, scheme, singleDayColor]);
+  }, [route, scheme, colorDayNumber]);
   return <ChartThumbnail subject={subject} style={style} />;
 }

@@ -5,7 +5,7 @@ const MAX_CACHED_THUMBNAIL_COUNT = 60;
 
 const urisByKey = new Map<string, string>();
 const pendingRequests = new Set<ThumbnailRequest>();
-let timer: ReturnType<typeof setTimeout> | undefined;
+let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
 export function getCachedThumbnail(key: string): string | undefined {
   return urisByKey.get(key);
@@ -20,9 +20,9 @@ function cacheThumbnail(key: string, uri: string): void {
 }
 
 function scheduleNextRequest(): void {
-  clearTimeout(timer);
+  clearTimeout(timeoutId);
   const [request] = pendingRequests;
-  if (request) timer = setTimeout(() => fulfillRequest(request), 0);
+  if (request) timeoutId = setTimeout(() => fulfillRequest(request), 0);
 }
 
 function removeRequest(request: ThumbnailRequest): void {

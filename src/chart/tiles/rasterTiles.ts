@@ -1,5 +1,7 @@
 import { ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import type { Viewport } from '../../domain/geo';
+import type { ChartTheme } from '../../render/chartThemes';
+import { withPaint } from '../../render/paint';
 import type { RasterTile, RasterTileLoader, TileId } from '../../render/RasterTile';
 import { drawImage } from './drawImage';
 import { getTileRect, listTiles } from './tileGrid';
@@ -21,7 +23,12 @@ export async function loadRasterTiles(
 }
 
 /** Draws the part of the stored tile, which may be an ancestor, that covers the requested one. Skips a corrupt image. */
-export function drawRasterTile(canvas: SkCanvas, tile: LoadedRasterTile, viewport: Viewport, pixelRatio: number): void {
+export function drawRasterTile(
+  canvas: SkCanvas,
+  tile: LoadedRasterTile,
+  viewport: Viewport,
+  { theme, pixelRatio }: { theme: ChartTheme; pixelRatio: number },
+): void {
   const { requestedId, tileId, bytes } = tile;
   const data = Skia.Data.fromBytes(bytes);
   const image = Skia.Image.MakeImageFromEncoded(data);
@@ -32,6 +39,9 @@ export function drawRasterTile(canvas: SkCanvas, tile: LoadedRasterTile, viewpor
   canvas.save();
   canvas.clipRect(getTileRect(requestedId, viewport, pixelRatio), ClipOp.Intersect, false);
   drawImage(canvas, image, getTileRect({ ...tileId, x }, viewport, pixelRatio));
+  if (theme.rasterScrimOpacity) {
+    withPaint({ color: theme.sea, opacity: theme.rasterScrimOpacity }, (paint) => canvas.drawPaint(paint));
+  }
   canvas.restore();
   image.dispose();
 }

@@ -16,12 +16,12 @@ const PREFETCH_PADDING = 64;
 const RETAIN_PADDING = 192;
 const ZOOM_DEBOUNCE_MS = 100;
 /** The pause between two tiles, in which input events are handled. */
-export const TILE_INTERVAL_MS = 1;
+const TILE_INTERVAL_MS = 1;
 
 const getTileKey = ({ z, x, y }: TileId) => `${z}/${x}/${y}`;
 
 /**
- * Renders one missing tile per macrotask, so that a tap waits for one tile at most. `publishTiles` receives the tiles
+ * Renders missing tiles one at a time, so that a tap waits for one tile at most. `publishTiles` receives the tiles
  * bottom first, and must dispose `evictedTiles`.
  */
 export function createTileCache(publishTiles: (tiles: ChartTile[], evictedTiles: ChartTile[]) => void): TileCache {

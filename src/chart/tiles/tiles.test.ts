@@ -1,6 +1,6 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { OPEN_SEA_VIEWPORT } from '../../../test/support/chartScenes';
-import { readPixelColor } from '../../../test/support/readPixelColor';
+import { getPixelColor, readBitmap } from '../../../test/support/pixels';
 import { drawBaseChart } from '../../render/baseChart/drawBaseChart';
 import { CHART_THEMES } from '../../render/chartThemes';
 import { withPaint } from '../../render/paint';
@@ -93,7 +93,7 @@ describe('renderChartTile', () => {
 
   async function readNorthWestColor(loadRasterTile: RasterTileLoader, tileId = openSeaTileId) {
     const image = await renderChartTile(tileId, { theme, pixelRatio: 1, isOnline: true, loadRasterTile });
-    return readPixelColor(image, { x: 20, y: 20 });
+    return getPixelColor(readBitmap(image), { x: 20, y: 20 });
   }
 
   it('joins the quarters of a dense tile without a seam', async () => {
@@ -108,6 +108,13 @@ describe('renderChartTile', () => {
 
   it('draws a stored tile over the chart', async () => {
     expect(await readNorthWestColor(async (tileId) => ({ tileId, bytes }))).toBe(RED);
+  });
+
+  it('dims a stored tile in the dark theme', async () => {
+    const loadRasterTile: RasterTileLoader = async (tileId) => ({ tileId, bytes });
+    const source = { theme: CHART_THEMES.dark, pixelRatio: 1, isOnline: true, loadRasterTile };
+    const [redChannel] = readBitmap(await renderChartTile(openSeaTileId, source)).rgba;
+    expect(redChannel).toBeLessThan(128);
   });
 
   it("draws the matching quarter of a missing tile's parent", async () => {

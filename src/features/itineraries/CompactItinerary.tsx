@@ -36,7 +36,7 @@ export function CompactItinerary({ preview }: { preview: ItineraryPreview }) {
   const safeArea = useSafeAreaInsets();
   const chartHeight = Math.round(useWindowDimensions().height * CHART_HEIGHT_RATIO);
   const [isBarOpaque, setIsBarOpaque] = useState(false);
-  const sheetReachesBarOffset = chartHeight - radii.sheet - safeArea.top - NAVIGATION_BAR_HEIGHT;
+  const opaqueBarScrollOffset = chartHeight - radii.sheet - safeArea.top - NAVIGATION_BAR_HEIGHT;
   return (
     <View style={styles.screen}>
       <View style={[styles.navigationBar, isBarOpaque && styles.opaqueBar, { paddingTop: safeArea.top + spacing.sm }]}>
@@ -49,7 +49,7 @@ export function CompactItinerary({ preview }: { preview: ItineraryPreview }) {
       </View>
       <ScrollView
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setIsBarOpaque(nativeEvent.contentOffset.y > sheetReachesBarOffset)}
+        onScroll={({ nativeEvent }) => setIsBarOpaque(nativeEvent.contentOffset.y > opaqueBarScrollOffset)}
       >
         <OverviewChart route={preview.route} height={chartHeight} />
         <View style={styles.sheet}>

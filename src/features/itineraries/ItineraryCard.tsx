@@ -34,7 +34,7 @@ export function ItineraryCard({ preview: { itinerary, route, area, baseName }, v
         <View style={[styles.clip, isRow && styles.row]}>
           <RouteThumbnail
             route={route}
-            singleDayColor={ROUTE_COLOR_DAY_NUMBER}
+            colorDayNumber={ROUTE_COLOR_DAY_NUMBER}
             style={isRow ? styles.sideChart : styles.topChart}
           />
           <View style={[styles.text, isRow && styles.rowText, isFeatured && styles.featuredText]}>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DayRoute } from '../../domain/voyage';
 import { useServices } from '../../services/ServicesContext';
-import { createStyles, radii, shadows, spacing } from '../../ui/theme';
+import { addHairline, createStyles, radii, shadows, spacing } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
 import { ItineraryChart } from './ItineraryChart';
 import { ItineraryDescription } from './ItineraryDescription';
@@ -59,10 +59,8 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: radii.panel,
     borderCurve: 'continuous',
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: shadows.panel,
+    boxShadow: addHairline(shadows.panel, colors.border),
   },
   content: { padding: spacing.xl },
   footer: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },

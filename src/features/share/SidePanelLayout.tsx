@@ -1,10 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/Button';
 import { HeaderDivider } from '../../ui/Divider';
 import { Text } from '../../ui/Text';
-import { createStyles, radii, shadows, spacing } from '../../ui/theme';
+import { addHairline, createStyles, radii, shadows, spacing } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
 import { CardPreview } from './CardPreview';
 import { CloseButton } from './CloseButton';
@@ -35,7 +35,7 @@ export function SidePanelLayout({ editor }: { editor: CardEditor }) {
   };
   return (
     <View style={[styles.screen, padding]}>
-      <View style={styles.stage}>
+      <View style={styles.previewArea}>
         <View style={styles.close}>
           <CloseButton />
         </View>
@@ -85,7 +85,7 @@ export function SidePanelLayout({ editor }: { editor: CardEditor }) {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, flexDirection: 'row', gap: spacing.lg, backgroundColor: colors.background },
-  stage: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  previewArea: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   close: { alignSelf: 'flex-start' },
   preview: { flex: 1, gap: spacing.md },
   tallPreview: { paddingVertical: spacing.sm },
@@ -93,10 +93,8 @@ const useStyles = createStyles((colors) => ({
     maxWidth: '56%',
     borderRadius: radii.panel,
     borderCurve: 'continuous',
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: shadows.panel,
+    boxShadow: addHairline(shadows.panel, colors.border),
   },
   controls: { gap: spacing.lg, padding: PANEL_PADDING, paddingBottom: spacing.xs },
   section: { gap: spacing.sm },

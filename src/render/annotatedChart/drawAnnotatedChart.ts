@@ -1,11 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { getRectCenter } from '../../domain/geo';
 import { drawBaseChart } from '../baseChart/drawBaseChart';
 import { getSeaColor, type ChartTheme } from '../chartThemes';
 import { drawLettering } from '../lettering/drawLettering';
 import { drawCartouche, drawIllustration } from '../ornament/drawIllustration';
 import { drawRhumbLines, drawRose } from '../ornament/drawRose';
 import { drawRoundedRect } from '../paint';
-import { getRectCenter } from '../rects';
 import { drawPinDiscs, drawPinSymbols, drawRouteLines } from '../route/drawRoute';
 import { centerLines, drawText } from '../text';
 import type { Typefaces } from '../typefaces';

@@ -11,8 +11,9 @@ import {
 } from '../../domain/geo';
 import { createLandMask } from '../baseChart/createLandMask';
 import { coverPolyline, coverRect, createMask, findLargestClearSquare, type Mask } from '../mask';
+import { convertPathToScreen } from '../projectPath';
 import { createSquare, expandRect } from '../rects';
-import { convertPathToScreen, listOverlayCoordinates, type RouteOverlay } from '../route/routeOverlay';
+import { listOverlayCoordinates, type RouteOverlay } from '../route/routeOverlay';
 
 export type FramingOptions = {
   overlay: RouteOverlay;
@@ -71,11 +72,11 @@ function listViewports(options: FramingOptions, zoom: number): Viewport[] {
     convertCoordinateToScreen(coordinate, centered),
   );
   const listCenters = (axis: keyof Point) => {
-    const slack = points.reduce(
+    const maxShift = points.reduce(
       (min, point) => Math.min(min, point[axis] - options.routeBounds[axis]),
       MAX_ROUTE_SHIFT,
     );
-    const shifts = slack < ORNAMENT_CELL_SIZE ? [0] : [0, -slack, slack];
+    const shifts = maxShift < ORNAMENT_CELL_SIZE ? [0] : [0, -maxShift, maxShift];
     return shifts.map((shift) => centered[axis] + shift / getWorldSize(centered.zoom));
   };
   const centersY = listCenters('y');

@@ -1,11 +1,12 @@
-import type { Rect, Viewport } from '../../domain/geo';
+import { getRectCenter, type Rect, type Viewport } from '../../domain/geo';
 import { createLandMask } from '../baseChart/createLandMask';
 import { layoutLettering, type PlaceLabel } from '../lettering/layoutLettering';
 import { coverPolyline, coverRect, createMask, findLargestClearSquare } from '../mask';
 import type { Rose } from '../ornament/drawRose';
-import { createSquare, expandRect, getRectCenter } from '../rects';
+import { convertPathToScreen } from '../projectPath';
+import { createSquare, expandRect } from '../rects';
 import { getPinRect, layoutPins, type PositionedPin } from '../route/layoutPins';
-import { convertPathToScreen, type RouteOverlay } from '../route/routeOverlay';
+import type { RouteOverlay } from '../route/routeOverlay';
 import type { Typefaces } from '../typefaces';
 import { coverRoute, frameRoute, ORNAMENT_CELL_SIZE, type FramingOptions, type IllustrationSlot } from './frameRoute';
 import { layoutLegLabel, layoutStopLabels, type RouteLabel, type StopLabel } from './layoutRouteLabels';

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../../domain/collections';
 import { getWorldSize, type Point } from '../../domain/geo';
 import type { WorldRing } from './worldRing';
 
@@ -15,7 +16,7 @@ function addCount(counts: Map<number, number>, cellIndex: number, count: number)
   counts.set(cellIndex, (counts.get(cellIndex) ?? 0) + count);
 }
 
-function countVertices(rings: readonly WorldRing[], zoom: number): GetDensity {
+function createDensityLookup(rings: readonly WorldRing[], zoom: number): GetDensity {
   const cellsPerSide = Math.ceil(getWorldSize(zoom) / CELL_SIZE);
   const minTolerance = COUNTED_TOLERANCE / getWorldSize(zoom);
   const getCellIndex = ({ x, y }: Point) => Math.floor(y * cellsPerSide) * cellsPerSide + Math.floor(x * cellsPerSide);
@@ -35,8 +36,6 @@ function countVertices(rings: readonly WorldRing[], zoom: number): GetDensity {
 /** Density depends on the sheet and the zoom alone, never on the viewport, so adjacent tiles agree. */
 export function measureCoastDensity(sheetRings: readonly WorldRing[], zoom: number): GetDensity {
   const steppedZoom = Math.round(zoom / ZOOM_STEP) * ZOOM_STEP;
-  const densityByZoom = densityCache.get(sheetRings) ?? new Map<number, GetDensity>();
-  const getDensity = densityByZoom.get(steppedZoom) ?? countVertices(sheetRings, steppedZoom);
-  densityCache.set(sheetRings, densityByZoom.set(steppedZoom, getDensity));
-  return getDensity;
+  const densityByZoom = getOrCreate(densityCache, sheetRings, () => new Map<number, GetDensity>());
+  return getOrCreate(densityByZoom, steppedZoom, () => createDensityLookup(sheetRings, steppedZoom));
 }

@@ -5,8 +5,10 @@ import { CHART_THEMES } from '../chartThemes';
 import { renderImage } from '../renderImage';
 import { clipRing, subtractBoxes } from './boxClipping';
 import { drawBaseChart, type BaseChartOptions } from './drawBaseChart';
+import { drawLand } from './drawLand';
+import { drawSea } from './drawSea';
 
-const { land: LAND, sea: SEA } = CHART_THEMES.light;
+const { land: LAND, sea: SEA, coast: COAST } = CHART_THEMES.light;
 const TILE_SIZE = { width: 128, height: 128 };
 const TILE_CENTER = { x: 128, y: 128 };
 /** Hides the stipple, and the graticule over land. */
@@ -55,7 +57,7 @@ describe('drawBaseChart', () => {
 
   it.each([
     ['an ordinary coast', { lat: 18.4, lon: -64.65, zoom: 10.95 }],
-    ['the crowded Marls of Abaco', { lat: 26.53, lon: -77.25, zoom: 11.3 }],
+    ['the dense Marls of Abaco', { lat: 26.53, lon: -77.25, zoom: 11.3 }],
     ['180°', { lat: -16.7, lon: 180, zoom: 9.4 }],
   ])('draws a tile like the same part of a larger chart, on %s', (_name, camera) => {
     const whole = createViewport(camera, { width: 256, height: 256 });
@@ -63,6 +65,35 @@ describe('drawBaseChart', () => {
     // The tolerance allows for antialiasing, which depends on where Skia clips a curve.
     const options = { origin: { x: 256, y: 256 }, tolerance: 48 };
     expect(countDifferentPixels(renderChart(bottomRightTile), renderChart(whole), options)).toBeLessThan(30);
+  });
+});
+
+describe('a clip edge without land on its other side', () => {
+  const CLIP_X = 40;
+  // Land spans y = 10 to 50. From there to y = 110, the ring runs along the clip edge and back, enclosing no area.
+  const vertices = [
+    { x: CLIP_X, y: 10 },
+    { x: 90, y: 30 },
+    { x: CLIP_X, y: 50 },
+    { x: CLIP_X, y: 110 },
+    { x: CLIP_X, y: 10 },
+  ].map((point) => ({ ...point, clipSides: Number(point.x === CLIP_X), outcode: 0, densityRatio: 1, maxTolerance: 2 }));
+
+  function readColorWestOfEdge(y: number): string {
+    const viewport = createViewport({ lat: 0, lon: 0, zoom: 10 }, TILE_SIZE);
+    const image = renderImage(viewport, 2, (canvas) => {
+      drawSea(canvas, viewport, CHART_THEMES.light);
+      drawLand(canvas, [{ size: Infinity, vertices }], { viewport, theme: CHART_THEMES.light, pixelRatio: 2 });
+    });
+    return getPixelColor(readBitmap(image), { x: 2 * CLIP_X - 1, y: 2 * y });
+  }
+
+  it('leaves no gap in the coast line', () => {
+    expect(readColorWestOfEdge(30)).toBe(COAST);
+  });
+
+  it('draws no line across water', () => {
+    expect(readColorWestOfEdge(80)).toBe(SEA);
   });
 });
 

@@ -3,15 +3,10 @@ import type { Viewport } from '../../domain/geo';
 import type { ChartTheme } from '../chartThemes';
 import { blendColors, drawPath } from '../paint';
 import { createPath, tracePolyline, traceRoundedPolyline } from '../pathCommands';
+import { drawCoastJoins } from './drawCoastJoins';
 import { drawStipple } from './drawStipple';
-import {
-  listCoasts,
-  MIN_DRAWN_RING_SIZE,
-  simplifyLand,
-  type LandDetail,
-  type ScreenRing,
-  type ScreenVertex,
-} from './visibleLand';
+import { listCoasts } from './ringEdges';
+import { MIN_DRAWN_RING_SIZE, simplifyLand, type LandDetail, type ScreenRing, type ScreenVertex } from './visibleLand';
 
 export type LandStyle = {
   viewport: Viewport;
@@ -24,9 +19,9 @@ export type LandStyle = {
 
 const OUTLINE_DETAIL: LandDetail = { tolerance: 0.4, minRingSize: MIN_DRAWN_RING_SIZE };
 const SHADE_DETAIL: LandDetail = { tolerance: 2, minRingSize: 8 };
-const MAX_SHADED_CROWDING = 1.6;
+const MAX_SHADED_DENSITY_RATIO = 1.6;
 const CORNER_RADIUS = 4;
-const MAX_ROUNDED_CROWDING = 1.9;
+const MAX_ROUNDED_DENSITY_RATIO = 1.9;
 const COAST_WIDTH = 0.8;
 const THUMBNAIL_COAST_WIDTH = 0.55;
 const SHADOW_OFFSET = { x: 0.7, y: 0.9 };
@@ -39,7 +34,8 @@ const SHADE_BANDS = [
 
 function createOutline(polylines: readonly ScreenVertex[][]): SkPath {
   // A rounded corner on a clip edge would leave a gap between two sheets.
-  const isRounded = (vertex: ScreenVertex) => vertex.clipSides === 0 && vertex.crowding <= MAX_ROUNDED_CROWDING;
+  const isRounded = (vertex: ScreenVertex) =>
+    vertex.clipSides === 0 && vertex.densityRatio <= MAX_ROUNDED_DENSITY_RATIO;
   return createPath(polylines.flatMap((vertices) => traceRoundedPolyline(vertices, CORNER_RADIUS, isRounded)));
 }
 
@@ -51,7 +47,9 @@ function drawShadow(canvas: SkCanvas, outline: SkPath, theme: ChartTheme): void 
 }
 
 function drawShade(canvas: SkCanvas, land: readonly ScreenRing[], theme: ChartTheme): void {
-  const coasts = createPath(listCoasts(simplifyLand(land, SHADE_DETAIL), MAX_SHADED_CROWDING).flatMap(tracePolyline));
+  const coasts = createPath(
+    listCoasts(simplifyLand(land, SHADE_DETAIL), MAX_SHADED_DENSITY_RATIO).flatMap(tracePolyline),
+  );
   for (const { strokeWidth, opacity } of SHADE_BANDS) {
     const color = blendColors(theme.land, theme.landShade, opacity);
     drawPath(canvas, coasts, { color, strokeWidth, isAntialiased: false });
@@ -75,9 +73,11 @@ export function drawLand(canvas: SkCanvas, land: readonly ScreenRing[], style: L
   if (rings.length === 0) return;
   const outline = createOutline(rings);
   const coasts = createOutline(listCoasts(rings));
+  const coastWidth = isThumbnail ? THUMBNAIL_COAST_WIDTH : COAST_WIDTH;
   drawShadow(canvas, outline, theme);
+  drawCoastJoins(canvas, rings, outline, { color: theme.coast, width: coastWidth });
   drawInterior(canvas, land, outline, style);
-  drawPath(canvas, coasts, { color: theme.coast, strokeWidth: isThumbnail ? THUMBNAIL_COAST_WIDTH : COAST_WIDTH });
+  drawPath(canvas, coasts, { color: theme.coast, strokeWidth: coastWidth });
   outline.dispose();
   coasts.dispose();
 }

@@ -4,22 +4,23 @@ import { getSeaColor, type ChartTheme } from '../chartThemes';
 import { blendColors, withPaint, type PaintOptions } from '../paint';
 import { createPath, tracePolyline } from '../pathCommands';
 import type { LandStyle } from './drawLand';
-import { listCoasts, MIN_DRAWN_RING_SIZE, simplifyLand, type LandDetail, type ScreenRing } from './visibleLand';
+import { listCoasts } from './ringEdges';
+import { MIN_DRAWN_RING_SIZE, simplifyLand, type LandDetail, type ScreenRing } from './visibleLand';
 
 /** `offset` is the distance from the coast in points. Wide strokes cost the most, so outer lines get less detail. */
-type WaterLine = LandDetail & { offset: number; opacity: number; maxCrowding: number };
+type WaterLine = LandDetail & { offset: number; opacity: number; maxDensityRatio: number };
 
 const WATER_LINES: WaterLine[] = [
-  { offset: 13.5, opacity: 0.16, tolerance: 1.8, minRingSize: 10, maxCrowding: 1.3 },
-  { offset: 9.8, opacity: 0.3, tolerance: 1.5, minRingSize: 8, maxCrowding: 1.35 },
-  { offset: 6.7, opacity: 0.48, tolerance: 1.2, minRingSize: 6, maxCrowding: 1.55 },
-  { offset: 4.1, opacity: 0.72, tolerance: 0.9, minRingSize: 4, maxCrowding: 1.9 },
-  { offset: 2, opacity: 1, tolerance: 0.6, minRingSize: MIN_DRAWN_RING_SIZE, maxCrowding: 2.8 },
+  { offset: 13.5, opacity: 0.16, tolerance: 1.8, minRingSize: 10, maxDensityRatio: 1.3 },
+  { offset: 9.8, opacity: 0.3, tolerance: 1.5, minRingSize: 8, maxDensityRatio: 1.35 },
+  { offset: 6.7, opacity: 0.48, tolerance: 1.2, minRingSize: 6, maxDensityRatio: 1.55 },
+  { offset: 4.1, opacity: 0.72, tolerance: 0.9, minRingSize: 4, maxDensityRatio: 1.9 },
+  { offset: 2, opacity: 1, tolerance: 0.6, minRingSize: MIN_DRAWN_RING_SIZE, maxDensityRatio: 2.8 },
 ];
 const COMPACT_WATER_LINES: WaterLine[] = [
-  { offset: 7, opacity: 0.25, tolerance: 1.2, minRingSize: 6, maxCrowding: 1.5 },
-  { offset: 4.2, opacity: 0.5, tolerance: 0.9, minRingSize: 4, maxCrowding: 1.9 },
-  { offset: 2, opacity: 0.85, tolerance: 0.6, minRingSize: MIN_DRAWN_RING_SIZE, maxCrowding: 2.8 },
+  { offset: 7, opacity: 0.25, tolerance: 1.2, minRingSize: 6, maxDensityRatio: 1.5 },
+  { offset: 4.2, opacity: 0.5, tolerance: 0.9, minRingSize: 4, maxDensityRatio: 1.9 },
+  { offset: 2, opacity: 0.85, tolerance: 0.6, minRingSize: MIN_DRAWN_RING_SIZE, maxDensityRatio: 2.8 },
 ];
 const MAX_COMPACT_POINTS_PER_DEGREE = 900;
 const WATER_LINE_WIDTH = 0.55;
@@ -54,7 +55,7 @@ export function drawWaterLines(canvas: SkCanvas, land: readonly ScreenRing[], st
   const { viewport, theme, isThumbnail } = style;
   const isCompact = isThumbnail || getWorldSize(viewport.zoom) / 360 < MAX_COMPACT_POINTS_PER_DEGREE;
   for (const line of isCompact ? COMPACT_WATER_LINES : WATER_LINES) {
-    const path = createPath(listCoasts(simplifyLand(land, line), line.maxCrowding).flatMap(tracePolyline));
+    const path = createPath(listCoasts(simplifyLand(land, line), line.maxDensityRatio).flatMap(tracePolyline));
     const strokeCoast = (lineOpacity: number, strokeWidth: number) =>
       withSeaPaint({ theme, viewport, lineOpacity, strokeWidth }, (paint) => canvas.drawPath(path, paint));
     strokeCoast(line.opacity, 2 * line.offset + WATER_LINE_WIDTH);

@@ -1,4 +1,5 @@
 import { getCoastlineBbox, loadRegionCoastline, loadWorldCoastline, REGIONS, type CoastlineSheet } from '../../catalog';
+import { getOrCreate } from '../../domain/collections';
 import type { BoundingBox } from '../../domain/geo';
 import { areBoxesOverlapping, clipRing, subtractBoxes } from './boxClipping';
 import { createWorldRing, type WorldRing } from './worldRing';
@@ -13,7 +14,7 @@ export const REGION_BOXES: readonly BoundingBox[] = REGIONS.map(getCoastlineBbox
 /** The inner key is the `regionCount` of `getSheetRings`. */
 const ringCache = new WeakMap<CoastlineSheet, Map<number, WorldRing[]>>();
 
-function cutSheet(sheet: CoastlineSheet, holes: readonly BoundingBox[]): WorldRing[] {
+function clipSheet(sheet: CoastlineSheet, holes: readonly BoundingBox[]): WorldRing[] {
   return subtractBoxes(sheet.bbox, holes).flatMap((box) => {
     const rings = box === sheet.bbox ? sheet.rings : sheet.rings.map((ring) => clipRing(ring, box));
     return rings.filter((ring) => ring.length >= 3).map((ring) => createWorldRing(ring, box));
@@ -22,10 +23,8 @@ function cutSheet(sheet: CoastlineSheet, holes: readonly BoundingBox[]): WorldRi
 
 /** Returns the land of `sheet` that lies outside the first `regionCount` regions. */
 function getSheetRings(sheet: CoastlineSheet, regionCount: number): WorldRing[] {
-  const ringsByRegionCount = ringCache.get(sheet) ?? new Map<number, WorldRing[]>();
-  const rings = ringsByRegionCount.get(regionCount) ?? cutSheet(sheet, REGION_BOXES.slice(0, regionCount));
-  ringCache.set(sheet, ringsByRegionCount.set(regionCount, rings));
-  return rings;
+  const ringsByRegionCount = getOrCreate(ringCache, sheet, () => new Map<number, WorldRing[]>());
+  return getOrCreate(ringsByRegionCount, regionCount, () => clipSheet(sheet, REGION_BOXES.slice(0, regionCount)));
 }
 
 function selectWorldDetail(zoom: number) {

@@ -7,13 +7,14 @@ import {
   areRectsOverlapping,
   calculatePointDistance,
   containsPoint,
+  getRectCenter,
   interpolatePoint,
   type Point,
 } from '../../domain/geo';
 import type { Voyage } from '../../domain/voyage';
 import { createLandPath } from '../baseChart/createLandPath';
-import { containsRect, getRectCenter } from '../rects';
-import { convertPathToScreen } from '../route/routeOverlay';
+import { convertPathToScreen } from '../projectPath';
+import { containsRect } from '../rects';
 import { measureText } from '../text';
 import { loadTypefaces, type Typefaces } from '../typefaces';
 import { fitCaption } from './caption';
@@ -115,11 +116,15 @@ describe.each(THEME_CASES)('the $theme.name panel of a $format', (fields) => {
     expect(unlimitedLineCounts).toEqual([titles[0]?.maxLineCount]);
   });
 
-  it('grows upward to hold the longest caption', () => {
+  it('grows upward for a longer caption', () => {
     const shortPanel = buildLayout(CARD_VOYAGES.week, fields, 'Ahoy').panel;
     const longPanel = buildLayout(CARD_VOYAGES.week, fields).panel;
     expect(longPanel.rect.y).toBeLessThan(shortPanel.rect.y);
-    expect(containsRect(longPanel.rect, longPanel.captionSlot.rect)).toBe(true);
+  });
+
+  it('contains the longest caption', () => {
+    const { panel } = buildLayout(CARD_VOYAGES.week, fields);
+    expect(containsRect(panel.rect, panel.captionSlot.rect)).toBe(true);
   });
 });
 

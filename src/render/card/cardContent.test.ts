@@ -61,7 +61,7 @@ describe('buildCardContent', () => {
     ]);
   });
 
-  it('abridges a longer log to six entries, a count and the last', () => {
+  it('truncates a longer log to six entries, a count and the last', () => {
     const entries = buildContent(CARD_VOYAGES.hundredWaypoints).logEntries;
     expect(entries.map((entry) => entry.symbol ?? entry.name)).toEqual(['anchor', 1, 2, 3, 4, 5, '+8 more', 14]);
   });

@@ -36,7 +36,7 @@ export type CardSubject = { voyage: Voyage; route: VoyageRoute; dayRoute?: DayRo
 
 const MAX_LOG_ENTRY_COUNT = 8;
 
-function abridgeLog(entries: LogEntry[]): LogEntry[] {
+function truncateLog(entries: LogEntry[]): LogEntry[] {
   if (entries.length <= MAX_LOG_ENTRY_COUNT) return entries;
   const firstEntries = entries.slice(0, MAX_LOG_ENTRY_COUNT - 2);
   return [
@@ -84,7 +84,7 @@ function describeVoyage(subject: CardSubject) {
   return {
     title: voyage.name,
     subtitle: formatVoyageSubtitle(voyage),
-    logEntries: abridgeLog(listVoyageLog(subject)),
+    logEntries: truncateLog(listVoyageLog(subject)),
     dayBarLabels: [ends.join(' to '), `Longest day ${formatDistance(longestDayNm, unit)}`],
     pins: listVoyagePins(route),
   } satisfies Partial<CardContent>;
@@ -103,7 +103,7 @@ function describeDay({ voyage, unit }: CardSubject, dayRoute: DayRoute) {
   return {
     title: destinationName ? `To ${destinationName}` : titleWithoutDestination,
     subtitle: date === null ? `Day ${dayNumber}` : `Day ${dayNumber} · ${formatFullDate(date)}`,
-    logEntries: abridgeLog(logEntries),
+    logEntries: truncateLog(logEntries),
     dayBarLabels: [voyage.name, `Day ${dayNumber} of ${voyage.days.length}`],
     pins: stops.map((stop, index) => createNamedPin(stop, index + 1)),
   } satisfies Partial<CardContent>;

@@ -11,7 +11,7 @@ import { drawPanel } from './panel/drawPanel';
 
 const BORDER_INSET = 7;
 const PREVIEW_JPEG_QUALITY = 95;
-/** Italics and emoji reach beyond the caption's line boxes. */
+/** Italics and emoji extend beyond the caption's line boxes. */
 const CAPTION_OVERHANG = 6;
 
 function drawCardWithoutCaption(

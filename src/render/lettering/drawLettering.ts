@@ -1,7 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import type { Size } from '../../domain/geo';
+import { getRectCenter, type Size } from '../../domain/geo';
 import { getSeaColor, type ChartTheme } from '../chartThemes';
-import { getRectCenter } from '../rects';
 import { centerLines, drawText } from '../text';
 import type { Typefaces } from '../typefaces';
 import type { PlaceLabel } from './labelCandidates';

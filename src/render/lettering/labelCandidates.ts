@@ -55,8 +55,7 @@ function* listOnLandLabels(name: string, point: Point, land: Mask, fonts: Font[]
   }
 }
 
-function* listOffshoreLabels(name: string, point: Point, land: Mask): Generator<PlaceLabel> {
-  const lines = [name.toUpperCase()];
+function* listOffshoreLabels(name: string, lines: string[], point: Point, land: Mask): Generator<PlaceLabel> {
   const size = estimateTextSize(lines, SMALL_ISLAND_FONT);
   for (const gap of SHORE_GAPS) {
     for (const direction of LABEL_DIRECTIONS) {
@@ -79,7 +78,7 @@ export function* listIslandLabels(
   isStillImage: boolean,
 ): Generator<PlaceLabel> {
   yield* listOnLandLabels(name, point, land, isStillImage ? STILL_IMAGE_ISLAND_FONTS : ISLAND_FONTS);
-  yield* listOffshoreLabels(name, point, land);
+  for (const lines of listLineBreaks(name.toUpperCase())) yield* listOffshoreLabels(name, lines, point, land);
 }
 
 /** Yields the labels in clear water, nearest to `point` first. */

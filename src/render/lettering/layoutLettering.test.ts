@@ -1,4 +1,10 @@
-import { areRectsOverlapping, createViewport, type Camera } from '../../domain/geo';
+import {
+  areRectsOverlapping,
+  convertScreenToCoordinate,
+  createViewport,
+  getRectCenter,
+  type Camera,
+} from '../../domain/geo';
 import { containsRect } from '../rects';
 import { listLineBreaks } from './labelText';
 import { layoutLettering, type LetteringOptions } from './layoutLettering';
@@ -27,6 +33,16 @@ describe('layoutLettering', () => {
     expect(layoutLabels(VIRGIN_ISLANDS)).toContainEqual(
       expect.objectContaining({ name: 'Peter Island', isOnLand: false }),
     );
+  });
+
+  it.each([11, 11.5, 12])('does not put a name beside a neighbouring island at zoom %d', (zoom) => {
+    // The camera is on Little Jost Van Dyke, whose west end is at 64.727° W. Jost Van Dyke lies west of that.
+    const camera = { lat: 18.454, lon: -64.7193, zoom };
+    const eastOfIsland = { x: 510, y: 0, width: 490, height: 800 };
+    const longitudes = layoutLabels(camera, { printedNames: ['Jost Van Dyke'], obstacles: [eastOfIsland] })
+      .filter(({ name }) => name === 'Little Jost Van Dyke')
+      .map(({ rect }) => convertScreenToCoordinate(getRectCenter(rect), createViewport(camera, SIZE)).lon);
+    expect(longitudes.filter((lon) => lon < -64.74)).toEqual([]);
   });
 
   it('names bays at a close zoom', () => {

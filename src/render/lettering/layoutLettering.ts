@@ -3,14 +3,16 @@ import {
   areRectsOverlapping,
   containsPoint,
   convertCoordinateToScreen,
+  getRectCenter,
   type Point,
   type Rect,
   type Viewport,
 } from '../../domain/geo';
 import { createLandMask } from '../baseChart/createLandMask';
-import type { LandOptions } from '../baseChart/visibleLand';
+import { findVisibleLand, simplifyLand, type LandDetail, type LandOptions } from '../baseChart/visibleLand';
 import { coverPolyline, coverRect, createMask, isRectClear, type Mask } from '../mask';
 import { containsRect, createSquare, expandRect, projectBox } from '../rects';
+import { findNearestIsland, type Island } from './findNearestIsland';
 import { listBayLabels, listIslandLabels, type PlaceLabel } from './labelCandidates';
 
 export type { PlaceLabel };
@@ -27,6 +29,8 @@ export type LetteringOptions = LandOptions & {
   bounds?: Rect;
 };
 
+type LetteringArea = { bounds: Rect; occupied: Mask; islands: readonly Island[] };
+
 const MASK_CELL_SIZE = 2;
 const MIN_ISLAND_ZOOM = 7;
 const MIN_BAY_ZOOM = 10.5;
@@ -37,6 +41,8 @@ const ROUTE_WIDTH = 6;
 /** A smaller island is not named. */
 const MIN_ISLAND_SIZE = 15;
 const ISLAND_PROBE_RADIUS = 1;
+/** The islands that are large enough for a name beside them to be read as theirs. */
+const NEIGHBOR_DETAIL: LandDetail = { tolerance: 2, minRingSize: 8 };
 
 /** Islands come first, largest first within each region, and then bays. */
 function listPlaces(viewport: Viewport, bounds: Rect): Place[] {
@@ -54,9 +60,20 @@ function createObstacleMask({ viewport, obstacles, routePaths }: LetteringOption
   return mask;
 }
 
-function findFreeLabel(candidates: Iterable<PlaceLabel>, bounds: Rect, occupied: Mask): PlaceLabel | null {
+/** An island's name in the water reads as the name of the island that is nearest to its centre. */
+function isBesideOtherIsland({ kind, isOnLand, rect }: PlaceLabel, point: Point, islands: readonly Island[]): boolean {
+  if (kind === 'bay' || isOnLand) return false;
+  return findNearestIsland(islands, getRectCenter(rect)) !== findNearestIsland(islands, point);
+}
+
+function findFreeLabel(
+  candidates: Iterable<PlaceLabel>,
+  point: Point,
+  { bounds, occupied, islands }: LetteringArea,
+): PlaceLabel | null {
   for (const label of candidates) {
-    if (containsRect(bounds, label.rect) && isRectClear(occupied, label.rect)) return label;
+    const isFree = containsRect(bounds, label.rect) && isRectClear(occupied, label.rect);
+    if (isFree && !isBesideOtherIsland(label, point, islands)) return label;
   }
   return null;
 }
@@ -72,6 +89,7 @@ export function layoutLettering(options: LetteringOptions): PlaceLabel[] {
   if (places.length === 0) return [];
   const land = createLandMask(options, MASK_CELL_SIZE);
   const largeIslands = createLandMask(options, MASK_CELL_SIZE, MIN_ISLAND_SIZE);
+  const islands = simplifyLand(findVisibleLand(options), NEIGHBOR_DETAIL);
   const occupied = createObstacleMask(options);
   const printedNames = new Set(options.printedNames);
   const labels: PlaceLabel[] = [];
@@ -84,7 +102,7 @@ export function layoutLettering(options: LetteringOptions): PlaceLabel[] {
     const candidates = isIsland
       ? listIslandLabels(place.name, point, land, isStillImage)
       : listBayLabels(place.name, point, land);
-    const label = findFreeLabel(candidates, bounds, occupied);
+    const label = findFreeLabel(candidates, point, { bounds, occupied, islands });
     if (!label) continue;
     labels.push(label);
     printedNames.add(place.name);

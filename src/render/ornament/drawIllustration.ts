@@ -1,7 +1,7 @@
 import { BlendMode, FilterMode, MipmapMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
-import type { Rect } from '../../domain/geo';
+import { getRectCenter, type Rect } from '../../domain/geo';
 import { withPaint } from '../paint';
-import { expandRect, getRectCenter } from '../rects';
+import { expandRect } from '../rects';
 
 /** Draws a black-on-transparent PNG in `color`, centred in `square` at its full width. */
 export function drawIllustration(canvas: SkCanvas, pngBytes: Uint8Array, square: Rect, color: string): void {

@@ -3,10 +3,11 @@ import type { Viewport } from '../../domain/geo';
 import { drawAnchor } from '../ornament/drawAnchor';
 import { blendColors, drawPath, withPaint, type PaintOptions } from '../paint';
 import { createPath, traceRoundedPolyline } from '../pathCommands';
+import { convertPathToScreen } from '../projectPath';
 import { centerLines, drawText } from '../text';
 import type { Typefaces } from '../typefaces';
 import type { PositionedPin } from './layoutPins';
-import { convertPathToScreen, type OverlayLine, type RouteOverlay } from './routeOverlay';
+import type { OverlayLine, RouteOverlay } from './routeOverlay';
 
 const CASING_WIDTH_RATIO = 1.85;
 const OUTLINE_WIDTH = 0.45;

@@ -1,11 +1,4 @@
-import {
-  convertWorldToScreen,
-  projectCoordinate,
-  wrapWorldPoint,
-  type Coordinate,
-  type Point,
-  type Viewport,
-} from '../../domain/geo';
+import type { Coordinate } from '../../domain/geo';
 
 export type OverlayLine = {
   path: Coordinate[];
@@ -49,13 +42,4 @@ export function getPinOuterRadius({ symbol, hasRing }: OverlayPin, overlay: Rout
 
 export function listOverlayCoordinates({ lines, pins }: RouteOverlay): Coordinate[] {
   return [...pins.map((pin) => pin.coordinate), ...lines.flatMap((line) => line.path)];
-}
-
-/** Keeps each vertex in the same copy of the world as the one before it, so a path crosses 180° unbroken. */
-export function convertPathToScreen(path: readonly Coordinate[], viewport: Viewport): Point[] {
-  let previous: Point = viewport;
-  return path.map((coordinate) => {
-    previous = wrapWorldPoint(projectCoordinate(coordinate), previous.x);
-    return convertWorldToScreen(previous, viewport);
-  });
 }

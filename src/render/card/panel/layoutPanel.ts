@@ -29,21 +29,21 @@ function layoutCredit(design: CardDesign): Section {
 function listSections(design: CardDesign, caption: Section): Section[] {
   const rule = layoutRule(design);
   const log = layoutLog(design);
-  const ifCaptioned = (...sections: Section[]) => (caption.height > 0 ? sections : []);
+  const keepIfCaptioned = (...sections: Section[]) => (caption.height > 0 ? sections : []);
   if (design.format === 'story') {
-    const heading = [layoutStoryHeading(design), ...ifCaptioned(createGap(3), caption, createGap(3))];
+    const heading = [layoutStoryHeading(design), ...keepIfCaptioned(createGap(3), caption, createGap(3))];
     return [createGap(24), ...heading, rule, layoutStoryMetrics(design), rule, log, layoutDayBar(design)];
   }
   if (isHeadingCentered(design)) {
     return [
       createGap(14),
       layoutCenteredHeading(design),
-      ...ifCaptioned(createGap(10), caption, createGap(4)),
+      ...keepIfCaptioned(createGap(10), caption, createGap(4)),
       rule,
       log,
     ];
   }
-  return [createGap(16), layoutPostHeading(design), rule, log, ...ifCaptioned(rule, createGap(1), caption)];
+  return [createGap(16), layoutPostHeading(design), rule, log, ...keepIfCaptioned(rule, createGap(1), caption)];
 }
 
 /** The panel sits at the bottom of the card, and grows upward with its content. */

@@ -20,7 +20,8 @@ function createMetric(value: string, label: string, design: CardDesign): Metric 
     color,
     opacity: SECONDARY_OPACITY,
   } as const;
-  const valueRuns = (value.match(/[\d.]+|[^\d.]+/g) ?? []).map((text) => ({
+  // Each run is one word with its leading space.
+  const valueRuns = (value.match(/\s?\S+/g) ?? []).map((text) => ({
     text,
     ...(/\d/.test(text) ? figureStyle : unitStyle),
   }));

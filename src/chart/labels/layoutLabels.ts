@@ -10,12 +10,12 @@ import {
 import { expandRect } from '../../render/rects';
 import { getPinMetrics } from '../pins/pinMetrics';
 import type { ChartScene, SceneLeg, ScenePin } from '../scene/buildChartScene';
-import { convertPathToScreen } from '../scene/projectPath';
+import { convertPathToScreen } from '../../render/projectPath';
 import { clipSegment, measureSegment } from '../scene/segments';
 import type { ChartLabel } from './ChartLabel';
 import type { LabelSpace, RouteSegment } from './labelSpace';
-import { placeLegLabels } from './placeLegLabels';
-import { placeNameLabels } from './placeNameLabels';
+import { layoutLegLabels } from './layoutLegLabels';
+import { layoutNameLabels } from './layoutNameLabels';
 
 const EDGE_MARGIN = 4;
 
@@ -50,16 +50,16 @@ function createLabelSpace({ pins, legs }: ChartScene, options: PlacementOptions)
 }
 
 /** Places labels in order of priority. One that would overlap a control, a pin or an earlier label is dropped. */
-export function placeLabels(scene: ChartScene, options: PlacementOptions): LabelLayout {
+export function layoutLabels(scene: ChartScene, options: PlacementOptions): LabelLayout {
   const space = createLabelSpace(scene, options);
   const selectedLegs = scene.legs.filter((leg) => leg.emphasis === 'selected');
   const otherLegs = scene.legs.filter((leg) => leg.emphasis !== 'selected');
   const selectedPins = scene.pins.filter((pin) => pin.hasNameLabel && pin.isSelected);
   const otherPins = scene.pins.filter((pin) => pin.hasNameLabel && !pin.isSelected);
   const labels = [
-    ...placeLegLabels(selectedLegs, space),
-    ...placeNameLabels([...selectedPins, ...otherPins], space),
-    ...placeLegLabels(otherLegs, space),
+    ...layoutLegLabels(selectedLegs, space),
+    ...layoutNameLabels([...selectedPins, ...otherPins], space),
+    ...layoutLegLabels(otherLegs, space),
   ];
   return { labels, space };
 }

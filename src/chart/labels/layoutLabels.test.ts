@@ -16,15 +16,15 @@ import {
 import { getPinMetrics } from '../pins/pinMetrics';
 import type { ChartScene } from '../scene/buildChartScene';
 import type { ChartLabel } from './ChartLabel';
-import { placeLabels } from './placeLabels';
+import { layoutLabels } from './layoutLabels';
 
-type Options = Partial<Parameters<typeof placeLabels>[1]>;
+type Options = Partial<Parameters<typeof layoutLabels>[1]>;
 
 const NO_INSETS = createUniformInsets(0);
 
 function listLabels(scene: ChartScene, options: Options = {}) {
   const defaults = { viewport: OPEN_SEA_VIEWPORT, coveredInsets: NO_INSETS, controlRects: [], fontScale: 1 };
-  return placeLabels(scene, { ...defaults, ...options }).labels;
+  return layoutLabels(scene, { ...defaults, ...options }).labels;
 }
 
 const listLegLabels = (scene: ChartScene, options?: Options) =>

@@ -5,7 +5,7 @@ import {
   type Coordinate,
   type Point,
   type Viewport,
-} from '../../domain/geo';
+} from '../domain/geo';
 
 /** Returns `path` in world units. `x` is continuous: it leaves the range 0 to 1 where the path crosses ±180°. */
 export function projectPath(path: readonly Coordinate[]): Point[] {

@@ -38,7 +38,7 @@ function listLabelLines(leg: SceneLeg, segments: Segment[]): Segment[][] {
     .map((segment) => [segment]);
 }
 
-function placeLegLabel(leg: SceneLeg, pennantDayNumber: number | null, space: LabelSpace): LegLabel | null {
+function layoutLegLabel(leg: SceneLeg, pennantDayNumber: number | null, space: LabelSpace): LegLabel | null {
   const isSelected = leg.emphasis === 'selected';
   const segments = space.routeSegments.filter((segment) => segment.leg === leg);
   const minLength = isSelected ? MIN_SELECTED_LEG_LENGTH : MIN_OTHER_LEG_LENGTH;
@@ -67,11 +67,11 @@ function placeLegLabel(leg: SceneLeg, pennantDayNumber: number | null, space: La
 }
 
 /** Labels each of `legs` that has room. The first label of each day but the selected one carries the day's pennant. */
-export function placeLegLabels(legs: readonly SceneLeg[], space: LabelSpace): LegLabel[] {
+export function layoutLegLabels(legs: readonly SceneLeg[], space: LabelSpace): LegLabel[] {
   const labels: LegLabel[] = [];
   for (const leg of legs) {
     const hasPennant = leg.emphasis !== 'selected' && labels.every((label) => label.pennantDayNumber !== leg.dayNumber);
-    const label = placeLegLabel(leg, hasPennant ? leg.dayNumber : null, space);
+    const label = layoutLegLabel(leg, hasPennant ? leg.dayNumber : null, space);
     if (label) labels.push(label);
   }
   return labels;

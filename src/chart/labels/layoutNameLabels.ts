@@ -54,7 +54,7 @@ function listCandidates(name: string, fontSize: number, pinCenter: Point, pinRad
   });
 }
 
-function placeNameLabel(pin: ScenePin, space: LabelSpace): NameLabel | null {
+function layoutNameLabel(pin: ScenePin, space: LabelSpace): NameLabel | null {
   const { waypointId, name, isSelected } = pin;
   const pinCenter = convertCoordinateToScreen(pin, space.viewport);
   if (!containsPoint(space.bounds, pinCenter)) return null;
@@ -72,10 +72,10 @@ function placeNameLabel(pin: ScenePin, space: LabelSpace): NameLabel | null {
 }
 
 /** Labels each of `pins` that has room, nearer to it than to any other pin. No name is printed twice. */
-export function placeNameLabels(pins: readonly ScenePin[], space: LabelSpace): NameLabel[] {
+export function layoutNameLabels(pins: readonly ScenePin[], space: LabelSpace): NameLabel[] {
   const labelsByName = new Map<string, NameLabel>();
   for (const pin of pins) {
-    const label = labelsByName.has(pin.name) ? null : placeNameLabel(pin, space);
+    const label = labelsByName.has(pin.name) ? null : layoutNameLabel(pin, space);
     if (label) labelsByName.set(pin.name, label);
   }
   return [...labelsByName.values()];
