@@ -1,7 +1,7 @@
 import type { LaunchOptions } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
-export const EXPORT_PORT = 18090;
+const EXPORT_PORT = 18090;
 /** Set PREVIEW_URL to use a running preview in place of the export. */
 export const PREVIEW_URL = process.env.PREVIEW_URL ?? `http://localhost:${EXPORT_PORT}`;
 

@@ -240,3 +240,10 @@ it('keeps an open sheet and its text when the window narrows', async () => {
   expect(screen.queryByTestId('side-panel', { includeHiddenElements: true })).toBeNull();
   expect(screen.getByLabelText('Waypoint name')).toHaveDisplayValue('Lunch');
 });
+
+it('keeps the framed day in view when the window narrows', async () => {
+  await launchPlanner({ voyages: [buildThreeDayVoyage()] });
+  await pressButton(/^Day 2/);
+  await act(async () => Dimensions.set({ window: { ...IPHONE_WINDOW, width: 320 }, screen: IPHONE_WINDOW }));
+  expect(isInsideRegion(getLastMapRegion(), buildSeaPosition(20))).toBe(true);
+});

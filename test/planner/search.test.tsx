@@ -33,6 +33,12 @@ it('plans several days without closing', async () => {
   expect(await readSavedNamesByDay(services)).toEqual([['Komiža'], ['Maslinica']]);
 });
 
+it('suggests places near the last stop while the field is empty', async () => {
+  await launchSearch('hvar');
+  await pressButton(/^Add Hvar, Harbour/);
+  expect(screen.getByRole('button', { name: /^Add Palmižana/ })).toBeOnTheScreen();
+});
+
 it('adds a typed position', async () => {
   const { services } = await launchSearch('43 30.0 N 16 15.0 E');
   await pressButton(/^Add 43° 30.000′ N/);

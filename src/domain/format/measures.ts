@@ -18,7 +18,7 @@ export const UNITS = {
 // format* functions return text for the screen; describe* functions return words for the screen reader.
 
 /** Converts nautical miles or knots and rounds to one decimal: "13.8". */
-export function formatMagnitude(nauticalValue: number, unit: UnitSystem): string {
+function formatMagnitude(nauticalValue: number, unit: UnitSystem): string {
   return (nauticalValue * UNITS[unit].perNm).toFixed(1);
 }
 

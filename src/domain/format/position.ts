@@ -10,11 +10,11 @@ function formatAngle(angleDeg: number, degreeDigitCount: number): string {
   return `${String(degrees).padStart(degreeDigitCount, '0')}° ${minutes.toFixed(3).padStart(6, '0')}′`;
 }
 
-export function formatLatitude(lat: number): string {
+function formatLatitude(lat: number): string {
   return `${formatAngle(lat, 2)} ${lat < 0 ? 'S' : 'N'}`;
 }
 
-export function formatLongitude(lon: number): string {
+function formatLongitude(lon: number): string {
   return `${formatAngle(lon, 3)} ${lon < 0 ? 'W' : 'E'}`;
 }
 

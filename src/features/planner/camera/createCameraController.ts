@@ -98,8 +98,13 @@ export function createCameraController(store: AppStore, initialEnvironment: Came
     attachChart(handle: ChartViewHandle | null) {
       chart = handle;
     },
+    /** After a rotation or a resize, the same position is at the centre of the uncovered chart. */
     updateEnvironment(environment: CameraEnvironment) {
+      const previousLayout = layout;
       ({ layout, isMotionReduced } = environment);
+      if (layout.size.width === previousLayout.size.width && layout.size.height === previousLayout.size.height) return;
+      const center = getVisibleCenter(camera.getValue(), previousLayout);
+      moveCamera(centerCamera(center, camera.getValue().zoom, layout.visibleInsets), 0);
     },
   };
 }

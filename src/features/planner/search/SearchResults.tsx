@@ -1,6 +1,7 @@
 import { Children, Fragment, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { REGIONS, type Region } from '../../../catalog';
+import type { Stop } from '../../../domain/voyage';
 import { Card } from '../../../ui/Card';
 import { CompassRose } from '../../../ui/compassRose/CompassRose';
 import { Divider } from '../../../ui/Divider';
@@ -8,8 +9,9 @@ import { FieldError } from '../../../ui/FieldError';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Text } from '../../../ui/Text';
 import { spacing, useTheme } from '../../../ui/theme';
+import { usePlanValue } from '../state/usePlan';
 import { DestinationRow, RegionRow, type DestinationActions } from './ResultRows';
-import type { SearchOutcome } from './runSearch';
+import { listNearbyDestinations, type SearchOutcome } from './runSearch';
 
 type SearchResultsProps = DestinationActions & {
   query: string;
@@ -34,6 +36,16 @@ function ResultGroup({ title, children }: PropsWithChildren<{ title: string }>) 
   );
 }
 
+function NearbyDestinations({ stop, ...actions }: DestinationActions & { stop: Stop }) {
+  return (
+    <ResultGroup title={`Near ${stop.displayName}`}>
+      {listNearbyDestinations(stop.waypoint).map((destination, index) => (
+        <DestinationRow key={index} destination={destination} query="" {...actions} />
+      ))}
+    </ResultGroup>
+  );
+}
+
 function NoMatchMessage({ query }: { query: string }) {
   const { colors } = useTheme();
   return (
@@ -50,6 +62,7 @@ function NoMatchMessage({ query }: { query: string }) {
 }
 
 export function SearchResults({ query, outcome, onShowRegion, ...actions }: SearchResultsProps) {
+  const lastStop = usePlanValue(({ selectedDay }) => selectedDay.stops.at(-1));
   const renderRegions = (regions: readonly Region[]) =>
     actions.purposeKind === 'add' && (
       <ResultGroup title="Cruising grounds">
@@ -66,7 +79,11 @@ export function SearchResults({ query, outcome, onShowRegion, ...actions }: Sear
           <Text variant="footnote" color="textSecondary" style={styles.hint}>
             Search for an anchorage, harbour or island, or type a position such as 43 30.5 N 16 26.1 E.
           </Text>
-          {renderRegions(REGIONS)}
+          {lastStop && actions.purposeKind === 'add' ? (
+            <NearbyDestinations stop={lastStop} {...actions} />
+          ) : (
+            renderRegions(REGIONS)
+          )}
         </>
       );
     case 'noMatch':

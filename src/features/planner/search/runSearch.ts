@@ -1,6 +1,6 @@
 import { getRegion, searchPlaces, type Place, type Region } from '../../../catalog';
 import { formatPosition, parsePosition, resemblesPosition, type PositionFailure } from '../../../domain/format';
-import { pickCoordinate, type Coordinate } from '../../../domain/geo';
+import { calculateDistanceNm, pickCoordinate, type Coordinate } from '../../../domain/geo';
 
 /** Somewhere a waypoint can go. `name` is the waypoint's name, and is `null` for a typed position. */
 export type Destination = {
@@ -19,6 +19,8 @@ export type SearchOutcome =
   | { kind: 'matches'; groups: DestinationGroup[]; regions: Region[] };
 
 const MAX_PLACE_COUNT = 8;
+/** From just outside the stop's own harbour to a long day's sail. */
+const NEARBY_RANGE_NM = { min: 0.5, max: 35 };
 const KIND_LABELS: Record<Place['kind'], string> = {
   anchorage: 'Anchorage',
   harbour: 'Harbour',
@@ -68,4 +70,14 @@ export function runSearch(query: string, near: Coordinate, isSubmitted: boolean)
       .map(({ place }) => createPlaceDestination(place)),
   }));
   return { kind: 'matches', groups, regions };
+}
+
+/** Returns the harbours and anchorages that could follow `stop`, nearest first. */
+export function listNearbyDestinations(stop: Coordinate): Destination[] {
+  const isInRange = (distanceNm: number) => distanceNm >= NEARBY_RANGE_NM.min && distanceNm <= NEARBY_RANGE_NM.max;
+  const { places } = searchPlaces('', stop);
+  return places
+    .filter(({ place }) => isInRange(calculateDistanceNm(stop, place)))
+    .slice(0, MAX_PLACE_COUNT)
+    .map(({ place }) => createPlaceDestination(place));
 }
