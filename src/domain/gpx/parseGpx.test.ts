@@ -99,6 +99,9 @@ describe('failures', () => {
     ['a file without points', 'noPoints', buildGpx('<rte/>')],
     ['a self-closing root', 'noPoints', '<gpx version="1.1"/>'],
     ['an unclosed point', 'malformed', ROUTE_FILE.replace('</rtept>', '')],
+    ['an unclosed waypoint before a route', 'malformed', ROUTE_FILE.replace('<rte>', '<wpt lat="1" lon="2"><rte>')],
+    ['raw HTML in a description', 'malformed', ROUTE_FILE.replace('</rtept>', '<desc>a<br>b<br>c</desc></rtept>')],
+    ['an extra closing tag', 'malformed', ROUTE_FILE.replace('</rtept>', '</b></rtept>')],
     ['an unclosed comment', 'malformed', ROUTE_FILE.replace('<rte>', '<!-- <rte>')],
     ['two concatenated files', 'malformed', ROUTE_FILE + ROUTE_FILE],
   ])('reports %s as %s', (_input, expectedStatus, text) => {

@@ -20,14 +20,6 @@ function readName(parent: XmlElement): string | null {
   return text === '' ? null : cleanText(text.replace(/\s+/g, ' ')).normalize() || null;
 }
 
-/** An element without its closing tag absorbs its later siblings, whose points would otherwise be lost silently. */
-function listClosedChildren(parent: XmlElement, tagName: string): XmlElement[] {
-  const children = listChildren(parent, tagName);
-  const lastChild = children.at(-1) ?? '';
-  if (listChildren(lastChild, tagName).length > 0) throw new SyntaxError(`A <${tagName}> element is not closed`);
-  return children;
-}
-
 function isValidAngle(text: string, maxDeg: number): boolean {
   return DECIMAL_NUMBER.test(text) && Math.abs(Number(text)) <= maxDeg;
 }
@@ -45,18 +37,18 @@ function readPoints(elements: XmlElement[], routeName: string | null): GpxPoint[
 
 function readRoute(route: XmlElement): GpxRoute {
   const name = readName(route);
-  const elements = listClosedChildren(route, 'rtept');
+  const elements = listChildren(route, 'rtept');
   return { kind: 'route', name, points: readPoints(elements, name) };
 }
 
 function readTrack(track: XmlElement): GpxRoute {
   const name = readName(track);
-  const elements = listClosedChildren(track, 'trkseg').flatMap((segment) => listClosedChildren(segment, 'trkpt'));
+  const elements = listChildren(track, 'trkseg').flatMap((segment) => listChildren(segment, 'trkpt'));
   return { kind: 'track', name, points: readPoints(elements, name) };
 }
 
 function readWaypoints(root: XmlElement): GpxRoute {
-  const elements = listClosedChildren(root, 'wpt');
+  const elements = listChildren(root, 'wpt');
   return { kind: 'waypoints', name: null, points: readPoints(elements, null) };
 }
 
@@ -64,8 +56,8 @@ function readDocument(root: XmlElement): GpxDocument {
   // GPX 1.1 has the file's name in <metadata>, and GPX 1.0 in the root.
   const name = readName(listChildren(root, 'metadata')[0] ?? root);
   const routes = [
-    ...listClosedChildren(root, 'rte').map(readRoute),
-    ...listClosedChildren(root, 'trk').map(readTrack),
+    ...listChildren(root, 'rte').map(readRoute),
+    ...listChildren(root, 'trk').map(readTrack),
     readWaypoints(root),
   ].filter(({ points }) => points.length > 0);
   // Some apps name their one route in the metadata only.
@@ -76,7 +68,6 @@ function readDocument(root: XmlElement): GpxDocument {
 /** Reads GPX 1.0 and 1.1 as real tools write it, without schema validation. Never throws. */
 export function parseGpx(text: string): ParseGpxResult {
   if (!OPENING_ROOT_TAG.test(text)) return { status: 'notGpx' };
-  // The XML parser accepts a truncated file and returns the points before the cut.
   if (!CLOSING_ROOT_TAG.test(text) && !EMPTY_ROOT_TAG.test(text)) return { status: 'truncated' };
   try {
     const [root, ...extraRoots] = listChildren(parseXml(text.replace(UNUSED_ELEMENTS, '')), 'gpx');

@@ -27,9 +27,13 @@ describe('days', () => {
     expect(listNamesByDay(plan)).toEqual([['Split', 'Milna'], ['Hvar']]);
   });
 
-  it('keeps and counts a start that is away from the previous end', () => {
+  it('keeps a start that is away from the previous end', () => {
     const plan = planRoutes(buildGpxRoute([SPLIT, MILNA]), buildGpxRoute([HVAR, VIS]));
     expect(listNamesByDay(plan)[1]).toEqual(['Hvar', 'Vis']);
+  });
+
+  it('counts a route that starts away from the previous end', () => {
+    const plan = planRoutes(buildGpxRoute([SPLIT, MILNA]), buildGpxRoute([HVAR, VIS]));
     expect(plan.disconnectedRouteCount).toBe(1);
   });
 
@@ -68,9 +72,13 @@ describe('simplification', () => {
     expect(planRoutes(buildGpxRoute(buildWavyPath(SPLIT, VIS, 100))).simplification).toBeNull();
   });
 
-  it('reduces 101 points to 100 and reports it', () => {
+  it('reduces 101 points to 100', () => {
     const plan = planRoutes(buildGpxRoute(buildWavyPath(SPLIT, VIS, 101)));
     expect(listPlannedWaypoints(plan)).toHaveLength(100);
+  });
+
+  it('reports the original point count', () => {
+    const plan = planRoutes(buildGpxRoute(buildWavyPath(SPLIT, VIS, 101)));
     expect(plan.simplification).toEqual({ pointCount: 101, droppedNameCount: 0 });
   });
 

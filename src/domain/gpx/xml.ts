@@ -14,13 +14,18 @@ const parser = new XMLParser({
   // Decodes character references such as "&#382;".
   htmlEntities: true,
   // Leaves the depth and wind readings that plotters log with each track point unparsed.
-  stopNodes: ['gpx.trk.trkseg.trkpt.extensions'],
+  stopNodes: ['document.gpx.trk.trkseg.trkpt.extensions'],
   jPath: false,
 });
 
-/** Returns the parent of the top-level elements. It throws on some syntax errors, but does not match closing tags. */
+/** Returns the parent of the top-level elements. Throws when opening and closing tags are unbalanced. */
 export function parseXml(text: string): XmlElement {
-  return parser.parse(text);
+  // The parser does not match closing tags, so one missing or extra tag moves every later element to another parent.
+  // <sentinel> stays a child of <document> only when the tags balance. XMLValidator would parse the text a second time,
+  // and reject the bare "&" that some tools write.
+  const [parent = ''] = listChildren(parser.parse(`<document>${text}<sentinel/></document>`), 'document');
+  if (listChildren(parent, 'sentinel').length === 0) throw new SyntaxError('text has unbalanced XML tags');
+  return parent;
 }
 
 export function listChildren(parent: XmlElement, tagName: string): XmlElement[] {
