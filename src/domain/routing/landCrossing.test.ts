@@ -151,6 +151,10 @@ describe('findLandSpans', () => {
     expect(findSpanRanges(islandCoast, westQuay, eastWater)).toEqual([[4040, 7000]]);
   });
 
+  it('reports a leg that runs from a quay along the shore, over more than 0.5 nm of land', () => {
+    expect(findSpanRanges(islandCoast, { x: 4500, y: 4040 }, { x: 8500, y: 3960 })).toEqual([[4500, 6500]]);
+  });
+
   it('reports the land between a pin far inland and the sea', () => {
     expect(findSpanRanges(islandCoast, { x: 5500, y: 5500 }, westWater)).toEqual([[5500, 4000]]);
   });

@@ -1,7 +1,7 @@
 import { calculatePointDistance, interpolatePoint, sampleGreatCircle, type Coordinate, type Point } from '../geo';
 import { listCrossedSegments, type CoastIndex } from './coastIndex';
 import { calculateIntersectionFraction, listPathSegments, type Segment } from './lineGeometry';
-import { isPointOnLand, snapToWater } from './shore';
+import { isPointOnLand, MAX_SNAP_DISTANCE_METERS, snapToWater } from './shore';
 
 /** This much land between a pin and the water is a quay or an error of the coastline, whose tolerance is 55 m. */
 const MAX_QUAY_SPAN_METERS = 150;
@@ -39,9 +39,9 @@ function removeQuaySpans(coast: CoastIndex, landSpans: Segment[], from: Point, t
   const waterTo = snapToWater(coast, to);
   if (!waterFrom || !waterTo) return landSpans;
   const isClearFromWater = listCrossedSegments(coast, waterFrom, waterTo).length === 0;
-  const isQuaySpan = (span: Segment) =>
-    isAtPin(span) && (isClearFromWater || measureSpanMeters(span) <= MAX_QUAY_SPAN_METERS);
-  return landSpans.filter((span) => !isQuaySpan(span));
+  // A leg that leaves its pin along the shore can stay over land for miles, so even a clear one has a limit.
+  const maxSpanMeters = isClearFromWater ? MAX_SNAP_DISTANCE_METERS : MAX_QUAY_SPAN_METERS;
+  return landSpans.filter((span) => !isAtPin(span) || measureSpanMeters(span) > maxSpanMeters);
 }
 
 /** Returns the parts of the direct leg that count as crossing land, in order from `from`. */

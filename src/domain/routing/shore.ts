@@ -8,7 +8,7 @@ import { listNearbySegments } from './segmentGrid';
 type ShorePoint = { point: Point; segment: CoastSegment; distanceMeters: number };
 
 /** A pin up to this far from the shore stands for the water beside it. A pin beyond it is inland. */
-const MAX_SNAP_DISTANCE_METERS = 0.5 * METERS_PER_NM;
+export const MAX_SNAP_DISTANCE_METERS = 0.5 * METERS_PER_NM;
 /** Distances from the shore for a snapped point. The smaller ones are for narrow inlets. */
 const SEAWARD_OFFSETS_METERS = [25, 5, 1];
 /** At the head of an inlet the normal of one bank points at the other, so a snap keeps away from segment ends. */
