@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { listPackTiles } from '../src/packs/packTiles';
 import { createTestServices, type TestServices } from './support/createTestServices';
 import { advanceTime, changeAppState, launchApp, pressButton } from './support/launchApp';
-import { createTestTileHost } from './support/packServices';
+import { createTestTileHost, createTilePng } from './support/packServices';
 import { chooseMenuItem, pressAlertButton } from './support/systemDialogs';
 
 const TILE_COUNT = listPackTiles('virgin-islands').length;
@@ -154,5 +154,39 @@ describe('deleting a pack', () => {
     await pressAlertButton('Delete');
     expect(screen.getByText("Couldn't delete the detailed map. Try again.")).toBeOnTheScreen();
     expect(getRow()).toHaveTextContent(/Detailed map ready/);
+  });
+});
+
+describe('the packs of an earlier build, in a build with no tile host', () => {
+  async function launchWithOldPack() {
+    const services = { ...createTestServices(), tileHost: null };
+    await services.packFiles.writeFile('virgin-islands/8-82-114', createTilePng());
+    await launchApp({ services, url: '/settings' });
+    await advanceTime(0);
+    return services;
+  }
+
+  async function deleteOldMaps() {
+    await pressButton('Delete old maps');
+    await pressAlertButton('Delete');
+  }
+
+  it('can be deleted', async () => {
+    const services = await launchWithOldPack();
+    await deleteOldMaps();
+    expect(await countStoredTiles(services)).toBe(0);
+  });
+
+  it('are no longer listed after their deletion', async () => {
+    await launchWithOldPack();
+    await deleteOldMaps();
+    expect(screen.queryByText('Delete old maps')).toBeNull();
+  });
+
+  it('are reported when they cannot be deleted', async () => {
+    const services = await launchWithOldPack();
+    services.packFiles.deleteDirectory = () => Promise.reject(new Error('Permission denied'));
+    await deleteOldMaps();
+    expect(screen.getByText("Couldn't delete the old maps. Try again.")).toBeOnTheScreen();
   });
 });

@@ -63,6 +63,12 @@ test('a build with no tile host', async ({ page }) => {
   await captureEndOfPage(page, /^Detailed maps aren't available/, 'settings-regions-no-host');
 });
 
+test('old packs in a build with no tile host', async ({ page }) => {
+  await seedPreviewPacks(page, [{ regionId: 'virgin-islands', state: 'ready', percentDone: 100 }]);
+  await openPreview(page, { path: '/settings/regions?tileHost=none' });
+  await captureEndOfPage(page, /^Detailed maps from an earlier version/, 'settings-regions-old-packs');
+});
+
 test('a first download, and its tiles on the chart', async ({ page }) => {
   await openPreview(page, { path: '/settings/regions', voyages: [buildVirginIslandsWeek()], selectedDayNumber: 3 });
   await captureRegionList(page, 'settings-regions-empty');

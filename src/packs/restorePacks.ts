@@ -2,12 +2,11 @@ import { REGIONS } from '../catalog/regions';
 import { waitForPaint } from '../ui/waitForPaint';
 import type { PackFiles } from './PackServices';
 import { applyPackEvent, getPack, persistPackStore, type PackStore } from './packStore';
-import { compareStoredTiles } from './tileFiles';
+import { compareStoredTiles, listStoredTiles } from './tileFiles';
 
 /** Corrects the state of a pack from its files. Decodes the coastline only when the number of files differs. */
 export async function reconcilePack(store: PackStore, files: PackFiles, regionId: string): Promise<void> {
-  // A directory that cannot be listed holds no usable tile.
-  const listing = await files.listDirectory(regionId).catch(() => ({ fileNames: [], sizeBytes: 0 }));
+  const listing = await listStoredTiles(files, regionId);
   if (listing.fileNames.length === getPack(store, regionId).tilesDone) return;
   applyPackEvent(store, regionId, { type: 'tilesCounted', progress: compareStoredTiles(regionId, listing).progress });
 }

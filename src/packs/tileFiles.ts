@@ -24,6 +24,11 @@ export async function storeTile(files: PackFiles, regionId: string, tile: TileId
   await files.moveFile(TEMPORARY_TILE_PATH, getTilePath(regionId, tile));
 }
 
+/** A directory that cannot be listed holds no usable tile, so it is listed as empty. */
+export function listStoredTiles(files: PackFiles, regionId: string): Promise<DirectoryListing> {
+  return files.listDirectory(regionId).catch(() => ({ fileNames: [], sizeBytes: 0 }));
+}
+
 /** Compares the `listing` of a pack's directory with the tiles that the pack consists of. */
 export function compareStoredTiles(
   regionId: string,

@@ -8,15 +8,19 @@ const PLACEHOLDER_SETS = [
   ['{z}', '{lat}', '{lon}'],
 ];
 
-/** Returns `null` without a `urlTemplate`. Throws for one that cannot address a tile, which is a build error. */
+/**
+ * Returns `null` without a `urlTemplate`, and after logging an error for one that cannot address a tile. This runs at
+ * launch, where an exception would also make the voyages unreachable.
+ */
 export function parseTileHost(urlTemplate = '', attribution = ''): TileHost | null {
   if (urlTemplate === '') return null;
   const hasPlaceholders = PLACEHOLDER_SETS.some((set) => set.every((placeholder) => urlTemplate.includes(placeholder)));
   if (!hasPlaceholders || !/^https?:\/\//.test(urlTemplate)) {
     // The message omits the value, which may hold an API key.
-    throw new Error(
+    console.error(
       'EXPO_PUBLIC_TILE_URL_TEMPLATE must be an HTTP(S) URL that contains {z} with {x} and {y}, or with {lat} and {lon}',
     );
+    return null;
   }
   return { urlTemplate, attribution };
 }

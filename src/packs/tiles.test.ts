@@ -163,10 +163,22 @@ describe('parseTileHost', () => {
     expect(parseTileHost(urlTemplate, '© Host')).toEqual({ urlTemplate, attribution: '© Host' });
   });
 
-  it.each(['https://localhost/{z}/{x}?key=secret', 'localhost/{z}/{x}/{y}?key=secret'])(
-    'rejects %s without quoting it',
+  describe.each(['https://localhost/{z}/{x}?key=secret', 'localhost/{z}/{x}/{y}?key=secret'])(
+    'with %s',
     (urlTemplate) => {
-      expect(() => parseTileHost(urlTemplate)).toThrow(/^EXPO_PUBLIC_TILE_URL_TEMPLATE must(?!.*secret)/);
+      beforeEach(() => void jest.spyOn(console, 'error').mockImplementation());
+      afterEach(() => jest.mocked(console.error).mockRestore());
+
+      it('returns no host', () => {
+        expect(parseTileHost(urlTemplate)).toBeNull();
+      });
+
+      it('logs an error that names the setting but not its value', () => {
+        parseTileHost(urlTemplate);
+        expect(console.error).toHaveBeenCalledWith(
+          expect.stringMatching(/^EXPO_PUBLIC_TILE_URL_TEMPLATE must(?!.*secret)/),
+        );
+      });
     },
   );
 });

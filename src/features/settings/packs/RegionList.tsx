@@ -12,6 +12,7 @@ import { BUILT_IN } from './packText';
 import { RegionPackRow } from './RegionPackRow';
 import { REGION_NAME_INSET, RegionSummary } from './RegionSummary';
 import { StorageSection } from './StorageSection';
+import { UnusedPacksSection } from './UnusedPacksSection';
 import { usePackAnnouncements } from './usePackAnnouncements';
 import { usePackEstimates } from './usePackEstimates';
 
@@ -65,9 +66,12 @@ export function RegionList({ columnCount }: { columnCount: 1 | 2 }) {
           {manager ? (
             <StorageSection store={manager.store} />
           ) : (
-            <Text variant="footnote" color="textSecondary" style={styles.footnote}>
-              {"Detailed maps aren't available in this version."}
-            </Text>
+            <>
+              <Text variant="footnote" color="textSecondary" style={styles.footnote}>
+                {"Detailed maps aren't available in this version."}
+              </Text>
+              <UnusedPacksSection />
+            </>
           )}
         </View>
       </View>

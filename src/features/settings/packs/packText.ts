@@ -69,3 +69,7 @@ export function explainStoppedPack(pack: RegionPack): string {
   const progress = `${formatMegabytes(pack.bytesDone)} of about ${totalSize} downloaded.`;
   return pack.error ? `${progress} ${ERROR_EXPLANATIONS[pack.error]}` : progress;
 }
+
+export function explainDeletion(sizeBytes: number): string {
+  return `This frees ${formatMegabytes(sizeBytes)}. The built-in chart and your voyages stay.`;
+}

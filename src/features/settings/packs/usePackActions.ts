@@ -5,7 +5,7 @@ import { getPack } from '../../../packs/packStore';
 import { useServices } from '../../../services/ServicesContext';
 import { useShowToast } from '../../../ui/toast/ToastProvider';
 import type { Anchor } from '../../../ui/Touchable';
-import { explainStoppedPack, formatMegabytes } from './packText';
+import { explainDeletion, explainStoppedPack } from './packText';
 
 export type PackActions = {
   requestPack: () => void;
@@ -21,10 +21,9 @@ export function usePackActions(manager: PackManager, region: Region): PackAction
   const requestPack = () => manager.requestPack(region.id);
 
   async function confirmDeletion(): Promise<void> {
-    const size = formatMegabytes(getPack(manager.store, region.id).bytesDone);
     const isConfirmed = await dialogs.confirmAction({
       title: `Delete the detailed map of ${region.name}?`,
-      message: `This frees ${size}. The built-in chart and your voyages stay.`,
+      message: explainDeletion(getPack(manager.store, region.id).bytesDone),
       confirmLabel: 'Delete',
     });
     if (!isConfirmed) return;

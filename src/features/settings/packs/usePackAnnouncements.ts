@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useScreenReader } from '../../../ui/screenReader';
 import { getRegion } from '../../../catalog';
 import type { PackManager } from '../../../packs/packManager';
 import { getPack, subscribeToPackStates } from '../../../packs/packStore';
+import { useScreenReader } from '../../../ui/screenReader';
 import { describeRegionStatus, formatPackStatus } from './packText';
 
 /** Has the screen reader speak when a download finishes or fails. */
