@@ -48,10 +48,12 @@ describe('the list', () => {
     expect(screen.getByText(/Edited yesterday/)).toBeOnTheScreen();
   });
 
-  it('follows the unit setting', async () => {
+  it.each([
+    ["a voyage's distance", '1 day · 13.8 mi'],
+    ['the total distance', '1 plan, 14 miles'],
+  ])('gives %s in the chosen unit', async (_figure, expectedText) => {
     await openList({ voyages: [EASTER], settings: { unit: 'statute' } });
-    expect(screen.getByText('1 day · 13.8 mi')).toBeOnTheScreen();
-    expect(screen.getByText('1 plan, 14 miles')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('marks the current voyage', async () => {
@@ -141,5 +143,27 @@ describe('a stored voyage that is invalid', () => {
     await pressButton('Export the file');
     const [file] = services.sharing.shareFile.mock.lastCall ?? [];
     expect(Buffer.from(file?.contents ?? '').toString()).toContain('damaged');
+  });
+
+  async function answerSetAside(buttonLabel: 'Cancel' | 'Set aside') {
+    const { services } = await openListWithInvalidRow();
+    await pressButton('Set aside');
+    await pressAlertButton(buttonLabel);
+    return services;
+  }
+
+  it('is still reported when setting it aside is cancelled', async () => {
+    await answerSetAside('Cancel');
+    expect(screen.getByText("1 voyage couldn't be opened")).toBeOnTheScreen();
+  });
+
+  it('is no longer reported once it is set aside', async () => {
+    await answerSetAside('Set aside');
+    expect(screen.queryByText("1 voyage couldn't be opened")).toBeNull();
+  });
+
+  it('stays unchanged in the saved file once it is set aside', async () => {
+    const { tinybaseStore } = await readSavedStore(await answerSetAside('Set aside'));
+    expect(tinybaseStore.getRow('archivedVoyages', 'damaged')).toEqual({ json: '{"name":' });
   });
 });

@@ -3,15 +3,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
+import { useAnnouncement } from '../../ui/screenReader';
 import { Text } from '../../ui/Text';
 import { createStyles, radii, spacing } from '../../ui/theme';
-import { useAnnouncement } from '../../ui/screenReader';
 
-/** Below this width for the message, the button wraps under it. */
+/** Below this width for the message, the buttons wrap under it. */
 const MIN_MESSAGE_WIDTH = 240;
 
 export type NoticeText = { title: string; detail: string };
-/** `children` is an optional button. */
+/** `children` are optional buttons. */
 type NoticeProps = PropsWithChildren<NoticeText & { isWarning?: boolean }>;
 
 export function Notice({ title, detail, isWarning = false, children }: NoticeProps) {
@@ -31,7 +31,7 @@ export function Notice({ title, detail, isWarning = false, children }: NoticePro
           </Text>
         </View>
       </View>
-      {children}
+      {children && <View style={styles.buttons}>{children}</View>}
     </View>
   );
 }
@@ -53,4 +53,5 @@ const useStyles = createStyles((colors) => ({
   warning: { backgroundColor: colors.warningFill },
   message: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
+  buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.xs },
 }));

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import lighthouseIllustration from '../../../../assets/illustrations/lighthouse.png';
+import { useServices } from '../../../services/ServicesContext';
+import { useFilePicker } from '../../../services/useFilePicker';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { useAnnouncement } from '../../../ui/screenReader';
-import { useServices } from '../../../services/ServicesContext';
-import { useFilePicker } from '../../../services/useFilePicker';
 import { describeFailure } from './importMessages';
 import type { ImportFailure } from './useGpxFile';
 

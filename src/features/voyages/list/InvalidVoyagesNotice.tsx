@@ -1,5 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
+import { useSyncExternalStore } from 'react';
 import { formatCount } from '../../../domain/format';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppStore } from '../../../store/hooks';
@@ -14,7 +15,7 @@ export function InvalidVoyagesNotice() {
   const { storage, sharing, dialogs } = useServices();
   const showToast = useShowToast();
   const store = useAppStore();
-  const invalidRowCount = store.voyages.listInvalidRowIds().length;
+  const invalidRowCount = useSyncExternalStore(store.voyages.subscribe, () => store.voyages.listInvalidRowIds().length);
   if (invalidRowCount === 0) return null;
 
   async function exportData(anchor: Anchor) {
@@ -27,7 +28,7 @@ export function InvalidVoyagesNotice() {
 
   async function confirmArchiving() {
     const isConfirmed = await dialogs.confirmAction({
-      title: 'Stop showing this notice?',
+      title: `Set aside ${formatCount(invalidRowCount, 'voyage')}?`,
       message: "The data stays in the saved file, but the app won't offer it again. Backups resume at the next launch.",
       confirmLabel: 'Set aside',
     });

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
+import { useServices } from '../../../services/ServicesContext';
+import { useFilePicker } from '../../../services/useFilePicker';
 import { useSavedVoyages, useSetting } from '../../../store/hooks';
 import { HeaderButton } from '../../../ui/HeaderButton';
 import { Screen, ScreenTitle } from '../../../ui/Screen';
 import { RenameVoyageSheet } from '../../../ui/sheet/RenameVoyageSheet';
 import { useLayout } from '../../../ui/useLayout';
-import { useServices } from '../../../services/ServicesContext';
-import { useFilePicker } from '../../../services/useFilePicker';
 import { EmptyVoyageList } from './EmptyVoyageList';
 import { InvalidVoyagesNotice } from './InvalidVoyagesNotice';
 import { useVoyageActions } from './useVoyageActions';

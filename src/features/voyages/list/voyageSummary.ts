@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { sumBy } from '../../../domain/collections';
+import { getOrCreate, sumBy } from '../../../domain/collections';
 import { formatCount, UNITS, type UnitSystem } from '../../../domain/format';
 import { buildRoute, type Day, type Voyage, type VoyageRoute } from '../../../domain/voyage';
 
@@ -7,9 +7,7 @@ const routesByDays = new WeakMap<Day[], VoyageRoute>();
 
 /** Returns the same object until the voyage's days change, also after its card has scrolled out of the list. */
 export function getCachedRoute({ days }: Voyage): VoyageRoute {
-  const route = routesByDays.get(days) ?? buildRoute(days);
-  routesByDays.set(days, route);
-  return route;
+  return getOrCreate(routesByDays, days, () => buildRoute(days));
 }
 
 /** "6 plans, 460 nautical miles" */
