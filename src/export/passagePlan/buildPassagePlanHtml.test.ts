@@ -8,6 +8,8 @@ const ASSETS = { fontUris: { upright: 'data:,', italic: 'data:,' }, renderChart:
 const SOUTH_MARK = { name: 'South', lat: 18.55, lon: -64.6 };
 const NORTH_MARK = { name: 'North', lat: 18.75, lon: -64.6 };
 const ROAD_TOWN = { name: 'Road Town', lat: 18.4205, lon: -64.6125 };
+const DETOUR = { from: ROAD_TOWN, to: SOUTH_MARK, points: [{ lat: 18.42, lon: -64.5 }] };
+const DETOUR_VOYAGE = buildVoyage([[ROAD_TOWN, { ...SOUTH_MARK, detour: DETOUR }]]);
 
 /** Returns the content of each page without its tags. Entities stay encoded. */
 async function listPageTexts(voyage: Voyage, unit: UnitSystem = 'nautical'): Promise<string[]> {
@@ -65,9 +67,11 @@ describe('warnings', () => {
   });
 
   it('explains a detour', async () => {
-    const detour = { from: ROAD_TOWN, to: SOUTH_MARK, points: [{ lat: 18.42, lon: -64.5 }] };
-    const pages = await listPageTexts(buildVoyage([[ROAD_TOWN, { ...SOUTH_MARK, detour }]]));
-    expect(pages[1]).toContain('≈ Estimated around land');
+    expect((await listPageTexts(DETOUR_VOYAGE))[1]).toContain('≈ Estimated around land');
+  });
+
+  it('marks the distance of a day with a detour as an estimate in the overview', async () => {
+    expect((await listPageTexts(DETOUR_VOYAGE))[0]).toMatch(/≈ [\d.]+ nm/);
   });
 
   it('says where land is not checked', async () => {

@@ -1,8 +1,8 @@
+import { buildPlannedDay } from '../../catalog/plannedDay';
 import { COASTLINE_CREDIT, DISCLAIMER } from '../../domain/disclaimer';
 import type { UnitSystem } from '../../domain/format';
 import { buildRoute, type DayRoute, type Voyage } from '../../domain/voyage';
 import type { RouteImageOptions } from '../../render/renderRouteImage';
-import { buildPlannedDay } from '../../catalog/plannedDay';
 import { buildDaySection } from './daySection';
 import { html, type Markup } from './markup';
 import { buildOverviewSection } from './overviewSection';

@@ -1,4 +1,5 @@
 import { checkLegForLand } from '../../catalog';
+import type { PlannedDay } from '../../catalog/plannedDay';
 import {
   formatBearing,
   formatDayTitle,
@@ -8,7 +9,7 @@ import {
   formatShortDuration,
   type UnitSystem,
 } from '../../domain/format';
-import type { PlannedDay } from '../../catalog/plannedDay';
+import { LAND_WARNING } from '../../ui/dayWarnings';
 import { buildDaylightBlocks } from './daylightBlocks';
 import { buildFootnoteBlocks } from './footnotes';
 import type { Section } from './Section';
@@ -35,7 +36,7 @@ function listStopRows({ stops, legs, schedule }: PlannedDay, unit: UnitSystem): 
     return {
       number: pinNumber,
       name: displayName,
-      warnings: leg && checkLegForLand(leg).status === 'crossesLand' ? ['Leg crosses land'] : [],
+      warnings: leg && checkLegForLand(leg).status === 'crossesLand' ? [LAND_WARNING.text] : [],
       figures: [
         formatPosition(waypoint),
         leg && leg.bearingDeg !== null && formatBearing(leg.bearingDeg),

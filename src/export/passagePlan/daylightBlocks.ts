@@ -1,8 +1,8 @@
+import type { PlannedDay } from '../../catalog/plannedDay';
 import { formatClockTime, formatShortDuration } from '../../domain/format';
 import type { DaySchedule } from '../../domain/schedule';
-import { COLORS, getDayColor } from '../../ui/theme';
 import { buildDaylightPaths, DAYLIGHT_VIEW_BOX, type TimeSpan } from '../../ui/daylightPaths';
-import type { PlannedDay } from '../../catalog/plannedDay';
+import { COLORS, getDayColor } from '../../ui/theme';
 import { html, type Markup } from './markup';
 import type { Block } from './pageLayout';
 import { TEXT_METRICS } from './styleSheet';

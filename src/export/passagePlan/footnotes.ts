@@ -4,7 +4,7 @@ import { buildParagraphBlocks } from './textBlocks';
 
 const DETOUR_FOOTNOTE =
   '≈ Estimated around land (dashed). The bearing is direct between the two waypoints, not a course to steer. Reefs and depths not checked.';
-const UNCHECKED_FOOTNOTE = 'Land is not checked for legs outside the 16 cruising grounds.';
+const UNCHECKED_FOOTNOTE = 'Land is not checked for legs outside or between the 16 cruising grounds.';
 
 /** Returns the footnotes that apply to at least one of `days`. */
 export function buildFootnoteBlocks(days: PlannedDay[]): Block[] {

@@ -1,18 +1,18 @@
+import type { PlannedDay } from '../../catalog/plannedDay';
 import { sumBy } from '../../domain/collections';
 import {
   addDaysToDate,
   formatDateRange,
-  formatDistance,
   formatDuration,
+  formatLegDistance,
   formatSpeed,
   formatWeekdayAndDay,
   type UnitSystem,
 } from '../../domain/format';
 import type { Voyage } from '../../domain/voyage';
 import { PENNANT } from '../../ui/DayBadge';
-import { getDayColor } from '../../ui/theme';
 import { listDayWarnings } from '../../ui/dayWarnings';
-import type { PlannedDay } from '../../catalog/plannedDay';
+import { getDayColor } from '../../ui/theme';
 import { buildFootnoteBlocks } from './footnotes';
 import { html, type Markup } from './markup';
 import type { Section } from './Section';
@@ -57,13 +57,16 @@ function renderPennant({ dayNumber, isLayDay }: PlannedDay): Markup {
 function buildDayRow(day: PlannedDay, unit: UnitSystem): Row {
   const { underwayMinutes, departureMinuteOfDay, arrivalMinuteOfDay, daylight } = day.schedule;
   const isSailing = arrivalMinuteOfDay !== null;
+  const hasDetour = day.legs.some((leg) => leg.isDetour);
   return {
     number: renderPennant(day),
     name: day.legs.at(-1)?.to.displayName ?? (day.isLayDay ? 'Lay day' : 'No legs yet'),
     warnings: listDayWarnings(day).map(({ text }) => text),
     figures: [
       day.isoDate === null ? NO_VALUE : formatWeekdayAndDay(day.isoDate),
-      isSailing ? formatDistance(day.distanceNm, unit) : NO_VALUE,
+      isSailing
+        ? formatLegDistance({ distanceNm: day.distanceNm, bearingDeg: null, isDetour: hasDetour }, unit)
+        : NO_VALUE,
       isSailing ? formatDuration(underwayMinutes) : NO_VALUE,
       isSailing ? renderClockTime(departureMinuteOfDay) : NO_VALUE,
       isSailing ? renderClockTime(arrivalMinuteOfDay) : NO_VALUE,
