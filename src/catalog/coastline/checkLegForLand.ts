@@ -1,12 +1,12 @@
+import { getOrCreate } from '../../domain/collections';
 import type { Coordinate } from '../../domain/geo';
 import { findLandSpans } from '../../domain/routing';
 import { MAX_WAYPOINT_COUNT, type Leg } from '../../domain/voyage';
 import { findCoveringRegionId } from './coveringRegion';
-import { getOrCreate } from '../../domain/collections';
 import { loadCoastIndex } from './landQueries';
 
-/** `noCrossingFound` does not mean that the leg is safe: the data has no reefs, depths or bridges. */
-export type LandCheck =
+/** `noCrossingFound` does not mean that the leg is safe: the data has no reefs or depths, and few bridges. */
+type LandCheck =
   { status: 'crossesLand'; landSpans: [Coordinate, Coordinate][] } | { status: 'noCrossingFound' | 'outsideRegions' };
 
 const MAX_CACHED_CHECK_COUNT = 20 * MAX_WAYPOINT_COUNT;

@@ -1,8 +1,8 @@
+import { getOrCreate } from '../../domain/collections';
 import type { Coordinate } from '../../domain/geo';
 import { buildMesh, findLandSpans, routeAroundLand, type Mesh } from '../../domain/routing';
 import type { DetourResult } from '../../domain/voyage';
 import { findCoveringRegionId } from './coveringRegion';
-import { getOrCreate } from '../../domain/collections';
 import { loadCoastIndex } from './landQueries';
 
 const meshesByRegionId = new Map<string, Mesh>();

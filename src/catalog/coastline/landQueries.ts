@@ -1,6 +1,6 @@
+import { getOrCreate } from '../../domain/collections';
 import { calculateDistanceNm, type Coordinate } from '../../domain/geo';
 import { buildCoastIndex, findNearestShorePoint, isPointOnLand, type CoastIndex } from '../../domain/routing';
-import { getOrCreate } from '../../domain/collections';
 import { loadRegionCoastline } from './regionCoastline';
 
 const coastIndexesByRegionId = new Map<string, CoastIndex>();

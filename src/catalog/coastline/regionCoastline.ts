@@ -1,9 +1,9 @@
+import { getOrCreate } from '../../domain/collections';
 import type { BoundingBox } from '../../domain/geo';
 import type { CoastlineSheet } from '../../domain/routing';
 import type { Region } from '../regions';
 import { REGION_FILES } from './dataFiles';
 import { decodeSheet, encodedSheetSchema } from './encodedSheet';
-import { getOrCreate } from '../../domain/collections';
 
 // scripts/coastline/regions.py declares the same two values.
 const MARGIN_DEG = 0.25;

@@ -1,11 +1,11 @@
+import { getOrCreate } from '../../domain/collections';
 import type { BoundingBox } from '../../domain/geo';
 import type { CoastlineSheet } from '../../domain/routing';
 import { WORLD_FILES } from './dataFiles';
 import { decodeSheet, encodedSheetSchema, type EncodedSheet } from './encodedSheet';
-import { getOrCreate } from '../../domain/collections';
 
 /** `overview` suits zoom levels below 4.5, `coarse` those below 7.5, and `fine` the rest. */
-export type WorldDetail = keyof typeof WORLD_FILES;
+type WorldDetail = keyof typeof WORLD_FILES;
 
 // scripts/coastline/world.py declares the same values.
 const PRECISION_BY_DETAIL: Record<WorldDetail, number> = { overview: 2, coarse: 2, fine: 3 };

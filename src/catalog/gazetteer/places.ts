@@ -1,6 +1,6 @@
-import { MAX_WAYPOINT_NAME_LENGTH } from '../../domain/voyage';
 import { getOrCreate } from '../../domain/collections';
 import { coordinateSchema } from '../../domain/geo/coordinateSchema';
+import { MAX_WAYPOINT_NAME_LENGTH } from '../../domain/voyage';
 import { GAZETTEER_FILES } from './gazetteerFiles';
 
 const placeSchema = coordinateSchema.merge({

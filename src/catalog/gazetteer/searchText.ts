@@ -15,7 +15,7 @@ function foldCharacter(character: string): string {
 }
 
 /** Removes case, accents and apostrophes, and turns each run of other punctuation into one space. */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   return text
     .toLowerCase()
     .replace(/[^a-z0-9 ]/g, foldCharacter)

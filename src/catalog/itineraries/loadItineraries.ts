@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import { noteSchema, voyageNameSchema, waypointNameSchema } from '../../domain/voyage';
 import { coordinateSchema } from '../../domain/geo/coordinateSchema';
+import { noteSchema, voyageNameSchema, waypointNameSchema } from '../../domain/voyage';
 import { readItineraryFiles } from './itineraryFiles';
 
 const stopSchema = coordinateSchema.merge({
