@@ -143,7 +143,7 @@ describe('land', () => {
 
   it('is not checked outside the regions, and the day says so', async () => {
     await launchPlanner({ voyages: [buildVoyage([[buildSeaPosition(0), buildSeaPosition(5)]])] });
-    expect(screen.getByText('Land is not checked outside the 16 cruising grounds.')).toBeOnTheScreen();
+    expect(screen.getByText('Land is not checked outside or between the 16 cruising grounds.')).toBeOnTheScreen();
   });
 
   describe('a detour', () => {

@@ -30,7 +30,7 @@ function LiveDaylight({ dayNumber }: { dayNumber: number }) {
 
 function chooseHint({ stops, legs, isLayDay, hasUncheckedLeg }: PlannedDay): string | null {
   const [start] = stops;
-  if (hasUncheckedLeg) return 'Land is not checked outside the 16 cruising grounds.';
+  if (hasUncheckedLeg) return 'Land is not checked outside or between the 16 cruising grounds.';
   if (!start || legs.length > 0) return null;
   if (isLayDay) return `The boat stays at ${start.displayName}. Tap the chart to add a stop.`;
   return `Starts at ${start.displayName}. Tap the chart to add the next stop.`;
