@@ -3,7 +3,7 @@ import { createCenteredRect, interpolatePoint, type Point, type Size } from '../
 import { measureSegment, type Segment } from '../scene/segments';
 import type { LabelCandidate } from './labelSpace';
 
-export type LegLabelCandidate = LabelCandidate & { anchor: Point; offset: Point };
+type LegLabelCandidate = LabelCandidate & { anchor: Point; offset: Point };
 /** `direction` is a unit vector along the leg. */
 type LinePosition = { anchor: Point; direction: Point };
 

@@ -21,7 +21,7 @@ export type ScenePin = Coordinate & {
 };
 
 /** `normal` applies to every leg while no day is selected. */
-export type LegEmphasis = 'selected' | 'normal' | 'muted';
+type LegEmphasis = 'selected' | 'normal' | 'muted';
 
 export type SceneLeg = {
   fromWaypointId: string;

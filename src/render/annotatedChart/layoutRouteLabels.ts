@@ -11,7 +11,7 @@ export type RouteLabel = { lines: string[]; font: Font; rect: Rect };
 export type StopLabel = RouteLabel & { name: string; isOnLand: boolean };
 
 /** Each label that is positioned is added to `occupied`. */
-export type LabelArea = { bounds: Rect; land: Mask; occupied: Mask; typefaces: Typefaces };
+type LabelArea = { bounds: Rect; land: Mask; occupied: Mask; typefaces: Typefaces };
 
 const NAME_GAPS = [4, 8, 13, 19];
 const LABEL_SPACING = 3;

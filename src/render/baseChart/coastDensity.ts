@@ -3,7 +3,7 @@ import { getWorldSize, type Point } from '../../domain/geo';
 import type { WorldRing } from './worldRing';
 
 /** Returns the number of coast vertices in an area of about one tile around `worldPoint`. */
-export type GetDensity = (worldPoint: Point) => number;
+type GetDensity = (worldPoint: Point) => number;
 
 const CELL_SIZE = 80;
 /** About that of the water-lines, which take most of the drawing time. */

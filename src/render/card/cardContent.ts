@@ -32,7 +32,7 @@ export type CardContent = {
 };
 
 /** Without `dayRoute`, the card shows the whole voyage. */
-export type CardSubject = { voyage: Voyage; route: VoyageRoute; dayRoute?: DayRoute; unit: UnitSystem };
+type CardSubject = { voyage: Voyage; route: VoyageRoute; dayRoute?: DayRoute; unit: UnitSystem };
 
 const MAX_LOG_ENTRY_COUNT = 8;
 

@@ -1,7 +1,7 @@
-import { ClipOp, Skia, TileMode, type SkCanvas } from '@shopify/react-native-skia';
+import { BlurStyle, ClipOp, Skia, TileMode, type SkCanvas } from '@shopify/react-native-skia';
 import type { Rect } from '../../../domain/geo';
 import { drawAnchor } from '../../ornament/drawAnchor';
-import { drawRoundedRect } from '../../paint';
+import { drawRoundedRect, withPaint } from '../../paint';
 import { expandRect } from '../../rects';
 import { drawText } from '../../text';
 import type { CardDesign } from '../cardDesign';
@@ -9,6 +9,7 @@ import type { CardTheme } from '../cardThemes';
 import type { PanelLayout } from './layoutPanel';
 
 const BACKDROP_BLUR_SIGMA = 2;
+const SHADOW = { color: '#000000', opacity: 0.16, offsetY: 3, blurSigma: 6 };
 const ANCHOR_SIZE = 10;
 
 function blurBackdrop(canvas: SkCanvas, rect: Rect, radius: number): void {
@@ -22,10 +23,26 @@ function blurBackdrop(canvas: SkCanvas, rect: Rect, radius: number): void {
   blur.dispose();
 }
 
+/** Draws only outside `rect`, because the panel is translucent. */
+function drawShadow(canvas: SkCanvas, rect: Rect, radius: number): void {
+  const roundedRect = { rect, rx: radius, ry: radius };
+  const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.blurSigma, true);
+  canvas.save();
+  canvas.clipRRect(roundedRect, ClipOp.Difference, false);
+  canvas.translate(0, SHADOW.offsetY);
+  withPaint(SHADOW, (paint) => {
+    paint.setMaskFilter(blur);
+    canvas.drawRRect(roundedRect, paint);
+  });
+  canvas.restore();
+  blur.dispose();
+}
+
 function drawBackground(canvas: SkCanvas, rect: Rect, panel: CardTheme['panel']): void {
   const { radius, rule } = panel;
   blurBackdrop(canvas, rect, radius);
   drawRoundedRect(canvas, rect, radius, { color: panel.fill, opacity: panel.opacity });
+  if (rule === 'none') drawShadow(canvas, rect, radius);
   if (rule === 'accent') drawRoundedRect(canvas, rect, radius, { color: panel.accentColor, strokeWidth: 0.8 });
   if (rule === 'double') {
     drawRoundedRect(canvas, rect, radius, { color: panel.textColor, strokeWidth: 1.1 });
