@@ -1,4 +1,5 @@
 import { BlurStyle, ClipOp, Skia, TileMode, type SkCanvas } from '@shopify/react-native-skia';
+import memoizeOne from 'memoize-one';
 import type { Rect } from '../../../domain/geo';
 import { drawAnchor } from '../../ornament/drawAnchor';
 import { drawRoundedRect, withPaint } from '../../paint';
@@ -23,19 +24,20 @@ function blurBackdrop(canvas: SkCanvas, rect: Rect, radius: number): void {
   blur.dispose();
 }
 
+/** A native mask filter has no `dispose` method, so one filter is reused. */
+const getShadowFilter = memoizeOne(() => Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.blurSigma, true));
+
 /** Draws only outside `rect`, because the panel is translucent. */
 function drawShadow(canvas: SkCanvas, rect: Rect, radius: number): void {
   const roundedRect = { rect, rx: radius, ry: radius };
-  const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.blurSigma, true);
   canvas.save();
   canvas.clipRRect(roundedRect, ClipOp.Difference, false);
   canvas.translate(0, SHADOW.offsetY);
   withPaint(SHADOW, (paint) => {
-    paint.setMaskFilter(blur);
+    paint.setMaskFilter(getShadowFilter());
     canvas.drawRRect(roundedRect, paint);
   });
   canvas.restore();
-  blur.dispose();
 }
 
 function drawBackground(canvas: SkCanvas, rect: Rect, panel: CardTheme['panel']): void {
