@@ -24,8 +24,8 @@ export function ChartThumbnail({ subject, theme: themeOverride, style }: ChartTh
 
   useEffect(() => {
     if (width === 0 || height === 0) return;
-    const render = () => renderThumbnail(subject, { width, height }, theme);
-    return requestThumbnail({ key, render, onRendered: setRenderedUri });
+    const renderUri = () => renderThumbnail(subject, { width, height }, theme);
+    return requestThumbnail({ key, renderUri, onRendered: setRenderedUri });
   }, [key, width, height, theme, subject]);
 
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>

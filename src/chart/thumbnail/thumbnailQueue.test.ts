@@ -1,7 +1,7 @@
 import { getCachedThumbnail, requestThumbnail } from './thumbnailQueue';
 
 function enqueueThumbnail(key: string) {
-  const request = { key, render: jest.fn(() => `uri of ${key}`), onRendered: jest.fn() };
+  const request = { key, renderUri: jest.fn(() => `uri of ${key}`), onRendered: jest.fn() };
   return { ...request, cancel: requestThumbnail(request) };
 }
 
@@ -12,21 +12,21 @@ describe('requestThumbnail', () => {
   it('renders one thumbnail per macrotask', () => {
     const requests = ['first', 'second'].map(enqueueThumbnail);
     jest.runOnlyPendingTimers();
-    expect(requests.map(({ render }) => render.mock.calls.length)).toEqual([1, 0]);
+    expect(requests.map(({ renderUri }) => renderUri.mock.calls.length)).toEqual([1, 0]);
   });
 
   it('skips a cancelled request', () => {
-    const { render, cancel } = enqueueThumbnail('cancelled');
+    const { renderUri, cancel } = enqueueThumbnail('cancelled');
     cancel();
     jest.runAllTimers();
-    expect(render).not.toHaveBeenCalled();
+    expect(renderUri).not.toHaveBeenCalled();
   });
 
   it('serves a repeated key from the cache', () => {
     enqueueThumbnail('repeated');
-    const { render, onRendered } = enqueueThumbnail('repeated');
+    const { renderUri, onRendered } = enqueueThumbnail('repeated');
     jest.runAllTimers();
-    expect(render).not.toHaveBeenCalled();
+    expect(renderUri).not.toHaveBeenCalled();
     expect(onRendered).toHaveBeenCalledWith('uri of repeated');
   });
 

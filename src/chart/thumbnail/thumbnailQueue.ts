@@ -1,4 +1,4 @@
-type ThumbnailRequest = { key: string; render: () => string; onRendered: (uri: string) => void };
+type ThumbnailRequest = { key: string; renderUri: () => string; onRendered: (uri: string) => void };
 
 /** A data URI of a voyage card is about 0.2 MB. */
 const MAX_CACHED_THUMBNAIL_COUNT = 60;
@@ -32,7 +32,7 @@ function removeRequest(request: ThumbnailRequest): void {
 
 function fulfillRequest(request: ThumbnailRequest): void {
   removeRequest(request);
-  const uri = urisByKey.get(request.key) ?? request.render();
+  const uri = urisByKey.get(request.key) ?? request.renderUri();
   cacheThumbnail(request.key, uri);
   request.onRendered(uri);
 }
