@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import britishVirginIslands from '../data/itineraries/british-virgin-islands.json';
 import { loadItineraries } from '../src/catalog';
 import { listWaypoints } from '../src/domain/voyage';

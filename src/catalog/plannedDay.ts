@@ -1,6 +1,6 @@
-import { checkLegForLand, findTimeZone } from '.';
 import { buildDayCalendar, buildDaySchedule, getDayDate, type DayCalendar, type DaySchedule } from '../domain/schedule';
 import type { Day, DayRoute, Voyage } from '../domain/voyage';
+import { checkLegForLand, findTimeZone } from '.';
 
 export type PlannedDay = DayRoute & {
   isoDate: string | null;

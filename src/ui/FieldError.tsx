@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { sizes, spacing } from './theme';
-import { useAnnouncement } from './screenReader';
 
 export function FieldError({ message }: { message: string }) {
   useAnnouncement(message);

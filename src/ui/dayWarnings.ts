@@ -1,8 +1,8 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { IconGlyph } from './Icon';
 import type { PlannedDay } from '../catalog/plannedDay';
+import type { IconGlyph } from './Icon';
 
 export type DayWarning = { icon: IconGlyph; text: string; appliesTo: (day: PlannedDay) => boolean };
 

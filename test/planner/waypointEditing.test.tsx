@@ -1,7 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { tapMap, tapPin } from '../support/appleMap';
 import { createFakePlaceNamer, createTestServices } from '../support/createTestServices';
-import { pressButton } from '../support/launchApp';
+import { advanceTime, pressButton } from '../support/launchApp';
 import { BASE, launchLoop } from '../support/launchLoop';
 import {
   buildSeaPosition,
@@ -20,7 +22,13 @@ const LOOP_NAMES = [['Base', 'A'], ['B'], ['Base']];
 describe('deleting a waypoint', () => {
   it('works from the button behind a swiped row', async () => {
     const { services } = await launchLoop();
-    fireEvent(getWaypointRow(2), 'swipeableOpenStartDrag');
+    fireGestureHandler(getByGestureTestId('swipe-A'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { translationX: -120 },
+      { state: State.END },
+    ]);
+    await advanceTime(500);
     await pressButton('Delete');
     expect(await readSavedNamesByDay(services)).toEqual([['Base'], ['B'], ['Base']]);
   });

@@ -1,10 +1,10 @@
 import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { projectCoordinate, wrapWorldPoint, type Point, type Viewport } from '../../domain/geo';
+import { convertWorldPathToScreen, projectPath } from '../../render/projectPath';
 import type { ColorScheme } from '../../ui/theme';
 import type { PinPosition } from '../gestures/pinTargets';
 import { listLandSpanStrokes, listLegStrokes, sortLegsBottomToTop, type Stroke } from '../legStrokes';
 import type { SceneLeg } from '../scene/buildChartScene';
-import { convertWorldPathToScreen, projectPath } from '../../render/projectPath';
 import { roundCorners, strokePolyline } from './strokePolyline';
 
 const CORNER_RADIUS = 12;

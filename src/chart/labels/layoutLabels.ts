@@ -7,10 +7,10 @@ import {
   type Rect,
   type Viewport,
 } from '../../domain/geo';
+import { convertPathToScreen } from '../../render/projectPath';
 import { expandRect } from '../../render/rects';
 import { getPinMetrics } from '../pins/pinMetrics';
 import type { ChartScene, SceneLeg, ScenePin } from '../scene/buildChartScene';
-import { convertPathToScreen } from '../../render/projectPath';
 import { clipSegment, measureSegment } from '../scene/segments';
 import type { ChartLabel } from './ChartLabel';
 import type { LabelSpace, RouteSegment } from './labelSpace';

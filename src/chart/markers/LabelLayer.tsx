@@ -25,7 +25,7 @@ const AnimatedLabel = memo(function AnimatedLabel({ viewport, ...label }: ChartL
 });
 
 /** Labels follow a pan. They fade out during a zoom, and fade in once they have been placed for the new zoom. */
-export function LabelLayer({ layout, viewport }: ViewportProps & { layout: LabelLayout }) {
+export const LabelLayer = memo(function LabelLayer({ layout, viewport }: ViewportProps & { layout: LabelLayout }) {
   const layoutZoom = layout.space.viewport.zoom;
   const isVisible = useDerivedValue(() => isLayoutValidAtZoom(layoutZoom, viewport.get().zoom));
   const animatedStyle = useAnimatedStyle(() => ({
@@ -38,7 +38,7 @@ export function LabelLayer({ layout, viewport }: ViewportProps & { layout: Label
       ))}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -1,8 +1,8 @@
 import { useEffect, useImperativeHandle, useRef, useState, type RefObject } from 'react';
 import type MapView from 'react-native-maps';
 import type { Region } from 'react-native-maps';
-import type { OnlineMapProps } from '../../chart/ChartViewProps';
 import { zoomViewport } from '../../chart/camera/viewportMath';
+import type { OnlineMapProps } from '../../chart/ChartViewProps';
 import { clampNumber, createViewport, getViewportCamera, type Camera, type Point } from '../../domain/geo';
 import { useStableCallback } from '../../ui/useStableCallback';
 import { convertCameraToRegion, convertRegionToCamera, type RegionFrame } from './mapRegion';

@@ -1,9 +1,9 @@
 import sunTimes from '../../../test/fixtures/sunTimes.json';
 import { buildVoyage } from '../../../test/support/voyageBuilders';
-import { buildDayCalendar, buildDaySchedule, calculateDurationMinutes, calculateSunTimes } from '.';
 import { formatClockTime, formatDuration } from '../format';
 import { calculateDestination } from '../geo';
 import { buildRoute, setAllDepartures } from '../voyage';
+import { buildDayCalendar, buildDaySchedule, calculateDurationMinutes, calculateSunTimes } from '.';
 
 const SPLIT = { lat: 43.5, lon: 16.43 };
 const TROMSO = { lat: 69.65, lon: 18.96 };

@@ -1,4 +1,5 @@
 import { buildVoyage, buildWaypoint } from '../../../test/support/voyageBuilders';
+import { pickCoordinate } from '../geo';
 import {
   buildRoute,
   deleteWaypoint,
@@ -9,7 +10,6 @@ import {
   refreshDetours,
   reverseVoyage,
 } from '.';
-import { pickCoordinate } from '../geo';
 
 const ONE_DEGREE_NM = 60.04; // 3440.065 nm * pi / 180
 const [A, B, C] = [0, 1, 2].map((lon) => ({ lat: 0, lon }));

@@ -5,9 +5,9 @@ import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { shadows, spacing } from '../../ui/theme';
 import { CardImage } from './CardImage';
+import { formatPixelSize } from './formatPixelSize';
 import type { CardEditor } from './useCardEditor';
 import { useCardLayer } from './useCardLayer';
-import { formatPixelSize } from './formatPixelSize';
 
 const CORNER_RADIUS = 4;
 const SIZE_LABEL_HEIGHT = 36;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { findTextError, type TextRule } from '../textRules';
 import { TextField } from '../TextField';
+import { findTextError, type TextRule } from '../textRules';
 import type { Anchor } from '../Touchable';
 import { FormSheet } from './FormSheet';
 

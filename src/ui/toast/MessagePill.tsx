@@ -1,10 +1,10 @@
 import { ActivityIndicator, View } from 'react-native';
 import { FadeInView } from '../FadeInView';
 import { Icon, type IconGlyph } from '../Icon';
+import { useAnnouncement } from '../screenReader';
 import { Text } from '../Text';
 import { createStyles, radii, shadows, sizes, spacing, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
-import { useAnnouncement } from '../screenReader';
 import { useLayout } from '../useLayout';
 
 export type MessageAction = { label: string; onPress: () => void };

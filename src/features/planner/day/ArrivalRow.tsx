@@ -1,6 +1,7 @@
 import AnchorIcon from 'lucide-react-native/icons/anchor';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { PlannedDay } from '../../../catalog/plannedDay';
 import { getItemAt } from '../../../domain/collections';
 import { formatClockTime, formatLeg, formatShortDuration } from '../../../domain/format';
 import { useSetting } from '../../../store/hooks';
@@ -9,7 +10,6 @@ import { SlidingView } from '../../../ui/SlidingView';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
-import type { PlannedDay } from '../../../catalog/plannedDay';
 import { useDayValue, useLiveDayValue } from '../state/usePlan';
 import { ROW_COLLAPSE_DURATION_MS } from './dayMetrics';
 import { LiveDayText } from './LiveDayText';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import type { PlannedDay } from '../../../catalog/plannedDay';
 import { Card } from '../../../ui/Card';
 import { Divider } from '../../../ui/Divider';
 import { FadeInView } from '../../../ui/FadeInView';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import type { PlannedDay } from '../../../catalog/plannedDay';
-import { useLiveDayValue, usePlan } from '../state/usePlan';
+import { useDayValue, useLiveDayValue, usePlanValue } from '../state/usePlan';
 import { DayCardFooter } from './DayCardFooter';
 import { DaylightAlerts } from './DaylightAlerts';
 import { DaylightBar } from './DaylightBar';
@@ -38,18 +38,21 @@ function chooseHint({ stops, legs, isLayDay, hasUncheckedLeg }: PlannedDay): str
 
 /** The selected day, expanded. */
 export function DayCard() {
-  const plannedDay = usePlan().selectedDay;
-  const { day, dayNumber, legs, calendar } = plannedDay;
-  const hint = chooseHint(plannedDay);
+  const dayNumber = usePlanValue(({ selectedDay }) => selectedDay.dayNumber);
+  const dayId = useDayValue(dayNumber, ({ day }) => day.id);
+  const note = useDayValue(dayNumber, ({ day }) => day.note);
+  const hasWaypoints = useDayValue(dayNumber, ({ day }) => day.waypoints.length > 0);
+  const hasDaylight = useDayValue(dayNumber, ({ calendar, legs }) => calendar !== null && legs.length > 0);
+  const hint = useDayValue(dayNumber, chooseHint);
   return (
     <Card testID="day-card" style={styles.card}>
       <DaySummary dayNumber={dayNumber} isExpanded />
       <FadeInView durationMs={DAY_SELECTION_DURATION_MS}>
-        {calendar && legs.length > 0 && <LiveDaylight dayNumber={dayNumber} />}
-        {day.waypoints.length > 0 && (
+        {hasDaylight && <LiveDaylight dayNumber={dayNumber} />}
+        {hasWaypoints && (
           <>
             <Divider style={styles.divider} />
-            <StopList plannedDay={plannedDay} />
+            <StopList />
           </>
         )}
         {hint !== null && (
@@ -58,7 +61,7 @@ export function DayCard() {
           </Text>
         )}
         <Divider style={styles.divider} />
-        <DayCardFooter dayId={day.id} dayNumber={dayNumber} note={day.note} />
+        <DayCardFooter dayId={dayId} dayNumber={dayNumber} note={note} />
       </FadeInView>
     </Card>
   );

@@ -16,19 +16,52 @@ import { describeDay, formatDaySubtitle } from './daySummaryText';
 import { DayWarningLine } from './DayWarningLine';
 import { LiveDayText } from './LiveDayText';
 
+const DayHeadline = memo(function DayHeadline({ dayNumber }: { dayNumber: number }) {
+  const unit = useSetting('unit');
+  const { isTextLarge } = useLayout();
+  const title = useDayValue(dayNumber, formatDayTitle);
+  const subtitle = useDayValue(dayNumber, formatDaySubtitle);
+  const hasLegs = useDayValue(dayNumber, ({ legs }) => legs.length > 0);
+  const isLayDay = useDayValue(dayNumber, (day) => day.isLayDay);
+  return (
+    <View style={[styles.row, isTextLarge && styles.largeTextRow]}>
+      <DayBadge dayNumber={dayNumber} isHollow={isLayDay} />
+      <View style={[styles.content, isTextLarge && styles.largeTextContent]}>
+        <View style={styles.titles}>
+          <Text variant="title3">{title}</Text>
+          <Text variant="footnote" color="textSecondary">
+            {subtitle}
+          </Text>
+        </View>
+        {hasLegs && (
+          <View style={isTextLarge ? styles.largeTextFigures : styles.figures}>
+            <LiveDayText
+              variant="bodyStrong"
+              dayNumber={dayNumber}
+              formatText={({ distanceNm }) => formatDistance(distanceNm, unit)}
+            />
+            <LiveDayText
+              variant="footnote"
+              color="textSecondary"
+              dayNumber={dayNumber}
+              formatText={({ schedule }) => formatDuration(schedule.underwayMinutes)}
+            />
+          </View>
+        )}
+      </View>
+      {isLayDay && <Icon glyph={AnchorIcon} color="textSecondary" />}
+    </View>
+  );
+});
+
 type DaySummaryProps = { dayNumber: number; isExpanded?: boolean };
 
 /** A collapsed day, or with `isExpanded` the header of the selected day's card. A press selects and frames the day. */
 export const DaySummary = memo(function DaySummary({ dayNumber, isExpanded = false }: DaySummaryProps) {
   const { selectDay } = useCommands();
-  const { isTextLarge } = useLayout();
   const unit = useSetting('unit');
   const dayId = useDayValue(dayNumber, ({ day }) => day.id);
-  const title = useDayValue(dayNumber, formatDayTitle);
-  const subtitle = useDayValue(dayNumber, formatDaySubtitle);
   const description = useDayValue(dayNumber, (day) => describeDay(day, unit));
-  const hasLegs = useDayValue(dayNumber, ({ legs }) => legs.length > 0);
-  const isLayDay = useDayValue(dayNumber, (day) => day.isLayDay);
   return (
     <Touchable
       accessibilityLabel={description}
@@ -36,33 +69,7 @@ export const DaySummary = memo(function DaySummary({ dayNumber, isExpanded = fal
       onPress={() => selectDay(dayId)}
       style={[styles.summary, !isExpanded && styles.collapsed]}
     >
-      <View style={[styles.row, isTextLarge && styles.largeTextRow]}>
-        <DayBadge dayNumber={dayNumber} isHollow={isLayDay} />
-        <View style={[styles.content, isTextLarge && styles.largeTextContent]}>
-          <View style={styles.titles}>
-            <Text variant="title3">{title}</Text>
-            <Text variant="footnote" color="textSecondary">
-              {subtitle}
-            </Text>
-          </View>
-          {hasLegs && (
-            <View style={isTextLarge ? styles.largeTextFigures : styles.figures}>
-              <LiveDayText
-                variant="bodyStrong"
-                dayNumber={dayNumber}
-                formatText={({ distanceNm }) => formatDistance(distanceNm, unit)}
-              />
-              <LiveDayText
-                variant="footnote"
-                color="textSecondary"
-                dayNumber={dayNumber}
-                formatText={({ schedule }) => formatDuration(schedule.underwayMinutes)}
-              />
-            </View>
-          )}
-        </View>
-        {isLayDay && <Icon glyph={AnchorIcon} color="textSecondary" />}
-      </View>
+      <DayHeadline dayNumber={dayNumber} />
       {!isExpanded && <DayWarningLine dayNumber={dayNumber} />}
     </Touchable>
   );

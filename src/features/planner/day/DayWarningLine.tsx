@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DAY_WARNINGS, type DayWarning } from '../../../ui/dayWarnings';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { useLiveDayValue } from '../state/usePlan';
 import { DAY_TEXT_INDENT } from './dayMetrics';
-import { DAY_WARNINGS, type DayWarning } from '../../../ui/dayWarnings';
 
 function WarningLabel({ dayNumber, warning }: { dayNumber: number; warning: DayWarning }) {
   const isShown = useLiveDayValue(dayNumber, warning.appliesTo);
@@ -20,7 +21,7 @@ function WarningLabel({ dayNumber, warning }: { dayNumber: number; warning: DayW
 }
 
 /** The warnings under a collapsed day. */
-export function DayWarningLine({ dayNumber }: { dayNumber: number }) {
+export const DayWarningLine = memo(function DayWarningLine({ dayNumber }: { dayNumber: number }) {
   return (
     <View style={styles.line}>
       {DAY_WARNINGS.map((warning) => (
@@ -28,7 +29,7 @@ export function DayWarningLine({ dayNumber }: { dayNumber: number }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingLeft: DAY_TEXT_INDENT },

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import { describeDuration, formatShortDuration } from '../../../domain/format';
 import type { DaySchedule } from '../../../domain/schedule';
 import { Icon, type IconGlyph } from '../../../ui/Icon';
+import { InlineAlert } from '../../../ui/InlineAlert';
 import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useCommands } from '../editing/CommandsProvider';
-import { InlineAlert } from '../../../ui/InlineAlert';
 
 function DaylightAlert({ icon, minutes, relation }: { icon: IconGlyph; minutes: number; relation: string }) {
   const { startActivity } = useCommands();

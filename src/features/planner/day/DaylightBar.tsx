@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path as SvgPath } from 'react-native-svg';
 import { formatClockTime } from '../../../domain/format';
 import type { DaySchedule } from '../../../domain/schedule';
+import { buildDaylightPaths, DAYLIGHT_VIEW_BOX } from '../../../ui/daylightPaths';
 import { Icon } from '../../../ui/Icon';
+import { InlineAlert } from '../../../ui/InlineAlert';
 import { Text } from '../../../ui/Text';
 import { getDayColor, sizes, spacing, useTheme } from '../../../ui/theme';
-import { InlineAlert } from '../../../ui/InlineAlert';
-import { buildDaylightPaths, DAYLIGHT_VIEW_BOX } from '../../../ui/daylightPaths';
 
 // Four of the bar's paths depend on the sun alone, and need no render during a slider gesture.
 const Path = memo(SvgPath);

@@ -1,5 +1,5 @@
-import { Text, type TextProps } from '../../../ui/Text';
 import type { PlannedDay } from '../../../catalog/plannedDay';
+import { Text, type TextProps } from '../../../ui/Text';
 import { useLiveDayValue } from '../state/usePlan';
 
 type LiveDayTextProps = Pick<TextProps, 'variant' | 'color'> & {

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClockTime } from '../../../domain/format';
+import { Chip } from '../../../ui/Chip';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { useCommands } from '../editing/CommandsProvider';
-import { Chip } from '../../../ui/Chip';
 import { StopMarker } from './StopMarker';
 import { WaypointRow } from './WaypointRow';
 

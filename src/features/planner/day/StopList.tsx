@@ -7,12 +7,12 @@ import { describeDuration, describeLeg, formatClockTime, type UnitSystem } from 
 import type { LegTimes } from '../../../domain/schedule';
 import type { Leg } from '../../../domain/voyage';
 import { useSetting } from '../../../store/hooks';
+import { Chip } from '../../../ui/Chip';
+import { InlineAlert } from '../../../ui/InlineAlert';
 import { SlidingView } from '../../../ui/SlidingView';
 import { spacing } from '../../../ui/theme';
 import { useCommands } from '../editing/CommandsProvider';
-import { Chip } from '../../../ui/Chip';
-import { InlineAlert } from '../../../ui/InlineAlert';
-import type { PlannedDay } from '../../../catalog/plannedDay';
+import { usePlan } from '../state/usePlan';
 import { ArrivalRow } from './ArrivalRow';
 import { ROW_COLLAPSE_DURATION_MS } from './dayMetrics';
 import { StartRow } from './StartRow';
@@ -34,10 +34,10 @@ const LandAlert = memo(function LandAlert({ arrivalWaypointId }: { arrivalWaypoi
   );
 });
 
-/** The start of a day that has waypoints, then one row per leg. */
-export function StopList({ plannedDay }: { plannedDay: PlannedDay }) {
+/** The start of the selected day, which must have a waypoint, then one row per leg. */
+export function StopList() {
   const unit = useSetting('unit');
-  const { dayNumber, stops, legs, schedule } = plannedDay;
+  const { dayNumber, stops, legs, schedule } = usePlan().selectedDay;
   const start = getItemAt(stops, 0);
   return (
     <View style={styles.list}>

@@ -42,6 +42,7 @@ export function WaypointRow({ waypointId, description, isSwipeable, children }: 
   return (
     <FadeInView>
       <SwipeToDelete
+        testID={`swipe-${waypointId}`}
         isEnabled={isSwipeable}
         isSwiped={isSwiped}
         onSwipedChange={setIsSwiped}

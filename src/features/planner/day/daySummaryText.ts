@@ -1,3 +1,4 @@
+import type { PlannedDay } from '../../../catalog/plannedDay';
 import {
   describeDistance,
   describeDuration,
@@ -7,7 +8,6 @@ import {
   formatWeekdayAndDay,
   type UnitSystem,
 } from '../../../domain/format';
-import type { PlannedDay } from '../../../catalog/plannedDay';
 import { listDayWarnings } from '../../../ui/dayWarnings';
 
 const formatLegCount = ({ legs }: PlannedDay) => (legs.length === 0 ? 'No legs yet' : formatCount(legs.length, 'leg'));

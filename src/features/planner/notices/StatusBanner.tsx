@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { Button } from '../../../ui/Button';
+import { Chip } from '../../../ui/Chip';
 import { Icon, type IconGlyph } from '../../../ui/Icon';
+import { useAnnouncement } from '../../../ui/screenReader';
 import { Text } from '../../../ui/Text';
 import { createStyles, radii, spacing } from '../../../ui/theme';
-import { useAnnouncement } from '../../../ui/screenReader';
 import { useLayout } from '../../../ui/useLayout';
 import { FloatingSurface } from '../controls/FloatingSurface';
-import { Chip } from '../../../ui/Chip';
 
 type StatusBannerProps = {
   icon: IconGlyph;

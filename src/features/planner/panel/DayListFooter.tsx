@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { formatDistance } from '../../../domain/format';
 import { getBaseStatus, MAX_WAYPOINT_COUNT } from '../../../domain/voyage';
 import { useSetting } from '../../../store/hooks';
+import { Chip } from '../../../ui/Chip';
 import { Icon } from '../../../ui/Icon';
+import { InlineAlert } from '../../../ui/InlineAlert';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { DAY_CARD_INSET } from '../day/dayMetrics';
 import { useCommands } from '../editing/CommandsProvider';
 import { usePlan } from '../state/usePlan';
-import { Chip } from '../../../ui/Chip';
-import { InlineAlert } from '../../../ui/InlineAlert';
 
 export function DayListFooter() {
   const { route } = usePlan();

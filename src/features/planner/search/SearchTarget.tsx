@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { findStop } from '../../../domain/voyage';
+import { Chip } from '../../../ui/Chip';
 import { DayBadge } from '../../../ui/DayBadge';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { useLayout } from '../../../ui/useLayout';
 import { useCommands } from '../editing/CommandsProvider';
-import { Chip } from '../../../ui/Chip';
 import type { SearchPurpose } from '../state/plannerState';
 import { usePlan } from '../state/usePlan';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { buildPlannedDay } from '../../../catalog/plannedDay';
 import { formatClockTime } from '../../../domain/format';
 import { setAllDepartures, setDeparture, type Voyage } from '../../../domain/voyage';
 import { useServices } from '../../../services/ServicesContext';
@@ -11,7 +12,6 @@ import { spacing } from '../../../ui/theme';
 import type { Anchor } from '../../../ui/Touchable';
 import { DaylightBar } from '../day/DaylightBar';
 import { useCommands } from '../editing/CommandsProvider';
-import { buildPlannedDay } from '../../../catalog/plannedDay';
 import { usePlan } from '../state/usePlan';
 
 /** Sets the selected day's departure time, and previews the arrival while the picker turns. */

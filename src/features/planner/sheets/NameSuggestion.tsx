@@ -5,9 +5,9 @@ import { formatPosition } from '../../../domain/format';
 import type { Coordinate } from '../../../domain/geo';
 import { useServices } from '../../../services/ServicesContext';
 import { Button } from '../../../ui/Button';
+import { useAnnouncement } from '../../../ui/screenReader';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { useAnnouncement } from '../../../ui/screenReader';
 
 /** A waypoint's position, and the action that names it after the nearest place. */
 export function NameSuggestion({

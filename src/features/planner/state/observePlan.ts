@@ -1,4 +1,5 @@
 import memoizeOne from 'memoize-one';
+import { buildPlannedDay, type PlannedDay } from '../../../catalog/plannedDay';
 import { getItemAt } from '../../../domain/collections';
 import type { Coordinate } from '../../../domain/geo';
 import { deriveObservable, type Observable } from '../../../domain/observable';
@@ -6,7 +7,6 @@ import { buildDaySchedule } from '../../../domain/schedule';
 import { buildRoute, moveWaypoint, type Voyage, type VoyageRoute } from '../../../domain/voyage';
 import type { AppStore } from '../../../store/appStore';
 import { getActiveVoyage } from '../../../store/voyageList';
-import { buildPlannedDay, type PlannedDay } from '../../../catalog/plannedDay';
 
 export type DraggedPin = { waypointId: string; coordinate: Coordinate };
 export type Figures = { route: VoyageRoute; days: PlannedDay[]; speedKnots: number };

@@ -1,7 +1,7 @@
+import type { PlannedDay } from '../../../catalog/plannedDay';
 import { getItemAt } from '../../../domain/collections';
 import { useObservable, useSelector } from '../../../ui/useObservable';
 import type { Figures, Plan } from './observePlan';
-import type { PlannedDay } from '../../../catalog/plannedDay';
 import { usePlannerState } from './plannerState';
 
 /** Renders at every edit and change of selection. */
