@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,6 +57,11 @@ export function VoyageSheet() {
   const { isMotionReduced } = useDisplaySettings();
   const { collapsed, half, full } = detentHeights;
   const snapPoints = useMemo(() => [collapsed, half, full], [collapsed, half, full]);
+  const sheetRef = useRef<BottomSheet>(null);
+  const detentIndex = DETENTS.indexOf(detent);
+  // BottomSheet writes a changed `index` prop to a shared value during render, so later moves are commands.
+  const [initialIndex] = useState(detentIndex);
+  useEffect(() => sheetRef.current?.snapToIndex(detentIndex), [detentIndex]);
 
   function recordDetent(index: number) {
     const newDetent = DETENTS[index];
@@ -70,7 +75,8 @@ export function VoyageSheet() {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      index={DETENTS.indexOf(detent)}
+      ref={sheetRef}
+      index={initialIndex}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
