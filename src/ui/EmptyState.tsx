@@ -1,9 +1,11 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
 import { spacing } from './theme';
+
+const MAX_ILLUSTRATION_WIDTH = 250;
 
 /** `children` are the buttons under the message. */
 type EmptyStateProps = PropsWithChildren<{ illustration: number; title: string; message: string }>;
@@ -11,12 +13,14 @@ type EmptyStateProps = PropsWithChildren<{ illustration: number; title: string; 
 /** Fills its parent with an engraving, an explanation and what to do next. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
   const safeArea = useSafeAreaInsets();
+  // In a short window the illustration shrinks, so that the first button stays in view.
+  const illustrationWidth = Math.min(MAX_ILLUSTRATION_WIDTH, useWindowDimensions().height / 3);
   return (
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.content, { paddingBottom: safeArea.bottom + spacing.xl }]}
     >
-      <Illustration source={illustration} width={250} />
+      <Illustration source={illustration} width={illustrationWidth} />
       <Text accessibilityRole="header" variant="title1" style={styles.text}>
         {title}
       </Text>

@@ -7,14 +7,13 @@ import { shadows, spacing } from '../../ui/theme';
 import { CardImage } from './CardImage';
 import { formatPixelSize } from './formatPixelSize';
 import type { CardEditor } from './useCardEditor';
-import { useCardLayer } from './useCardLayer';
 
 const CORNER_RADIUS = 4;
 const SIZE_LABEL_HEIGHT = 36;
 
 /** Fills its parent with the largest preview that fits. */
 export function CardPreview({ editor, hasSizeLabel = false }: { editor: CardEditor; hasSizeLabel?: boolean }) {
-  const { layer, hasFailed, retryRendering } = useCardLayer(editor);
+  const { layer, hasFailed, retryRendering } = editor.preview;
   const [area, setArea] = useState({ width: 0, height: 0 });
   const { format, theme } = layer?.layout.design ?? editor.design;
   const { width, height } = CARD_SIZES[format];

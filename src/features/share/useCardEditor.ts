@@ -16,6 +16,7 @@ import type { ShareDraft } from '../../store/schemas';
 import { CAPTION_RULE } from '../../ui/textRules';
 import { useStableCallback } from '../../ui/useStableCallback';
 import { ILLUSTRATIONS, type CardIllustration } from './illustrations';
+import { useCardLayer } from './useCardLayer';
 
 export const VOYAGE_SCOPE = 'voyage';
 /** Until the user picks an illustration, each theme shows its own. */
@@ -33,6 +34,7 @@ export type CardEditor = {
   /** The text on the card: `captionInput` up to the length limit. */
   caption: string;
   captionInput: string;
+  preview: ReturnType<typeof useCardLayer>;
   changeCaption: (text: string) => void;
   updateDraft: UpdateDraft;
 };
@@ -75,6 +77,8 @@ export function useCardEditor(voyage: Voyage): CardEditor {
     };
   }, [voyage, route, unit, typefaces, scope, themeId, illustrationId, format]);
 
+  const preview = useCardLayer(selection.design, draft.caption, selection.illustration);
+
   const updateDraft = useStableCallback((changes: Partial<ShareDraft>) =>
     shareDrafts.setRecord({ ...draft, ...changes }),
   );
@@ -86,5 +90,5 @@ export function useCardEditor(voyage: Voyage): CardEditor {
     });
   }
 
-  return { voyage, route, ...selection, caption: draft.caption, captionInput, changeCaption, updateDraft };
+  return { voyage, route, ...selection, caption: draft.caption, captionInput, preview, changeCaption, updateDraft };
 }

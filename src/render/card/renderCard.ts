@@ -1,4 +1,4 @@
-import { ImageFormat, type SkCanvas } from '@shopify/react-native-skia';
+import { ImageFormat, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import type { Rect } from '../../domain/geo';
 import { drawAnnotatedChart } from '../annotatedChart/drawAnnotatedChart';
 import { drawGraduatedBorder } from '../ornament/drawGraduatedBorder';
@@ -34,25 +34,38 @@ function drawCardWithoutCaption(
   drawPanel(canvas, panel, design);
 }
 
-export function renderCardPng(design: CardDesign, caption: string, illustrationBytes: Uint8Array | null): Uint8Array {
-  const layout = layoutCard(design, fitCaption(caption, design));
-  const image = renderImage(layout.chart.viewport, CARD_PIXEL_RATIO, (canvas) => {
-    drawCardWithoutCaption(canvas, layout, illustrationBytes);
-    drawCaption(canvas, caption, layout.panel.captionSlot, design);
+/** The card without its caption, which the preview and the export share. The caller disposes the image. */
+export function renderCardImage(layout: CardLayout, illustrationBytes: Uint8Array | null): SkImage {
+  return renderImage(layout.chart.viewport, CARD_PIXEL_RATIO, (canvas) =>
+    drawCardWithoutCaption(canvas, layout, illustrationBytes),
+  );
+}
+
+/** Adds `caption` to `cardImage`, the result of `renderCardImage` for `layout`. */
+export function encodeCardPng({ design, panel, chart }: CardLayout, cardImage: SkImage, caption: string): Uint8Array {
+  const image = renderImage(chart.viewport, CARD_PIXEL_RATIO, (canvas) => {
+    canvas.save();
+    canvas.scale(1 / CARD_PIXEL_RATIO, 1 / CARD_PIXEL_RATIO);
+    canvas.drawImage(cardImage, 0, 0);
+    canvas.restore();
+    drawCaption(canvas, caption, panel.captionSlot, design);
   });
   const pngBytes = image.encodeToBytes();
   image.dispose();
   return pngBytes;
 }
 
+export function renderCardPng(design: CardDesign, caption: string, illustrationBytes: Uint8Array | null): Uint8Array {
+  const layout = layoutCard(design, fitCaption(caption, design));
+  const cardImage = renderCardImage(layout, illustrationBytes);
+  const pngBytes = encodeCardPng(layout, cardImage, caption);
+  cardImage.dispose();
+  return pngBytes;
+}
+
 /** The lower layer of the live preview, as a data URI. JPEG encodes several times faster than PNG. */
-export function renderCardLayer(layout: CardLayout, illustrationBytes: Uint8Array | null): string {
-  const image = renderImage(layout.chart.viewport, CARD_PIXEL_RATIO, (canvas) =>
-    drawCardWithoutCaption(canvas, layout, illustrationBytes),
-  );
-  const base64 = image.encodeToBase64(ImageFormat.JPEG, PREVIEW_JPEG_QUALITY);
-  image.dispose();
-  return `data:image/jpeg;base64,${base64}`;
+export function encodePreviewUri(cardImage: SkImage): string {
+  return `data:image/jpeg;base64,${cardImage.encodeToBase64(ImageFormat.JPEG, PREVIEW_JPEG_QUALITY)}`;
 }
 
 /** The upper layer of the live preview, which is all that a keystroke redraws. `rect` is its area on the card. */
