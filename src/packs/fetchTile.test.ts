@@ -15,6 +15,8 @@ const createFailingFetch = () => jest.fn().mockRejectedValue(new Error('fetch fa
 describe("fetchTile with React Native's AbortSignal, Request and Response", () => {
   beforeAll(() => {
     jest.requireActual('react-native/Libraries/Core/setUpXHR');
+    // These two lazy globals need native modules, and on Node 24 Jest reads every global at teardown.
+    for (const name of ['FileReader', 'WebSocket']) Reflect.deleteProperty(globalThis, name);
     installAbortSignalPatch(AbortSignal);
     jest.useFakeTimers();
   });
