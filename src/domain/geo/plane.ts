@@ -41,7 +41,10 @@ export function areRectsOverlapping(first: Rect, second: Rect): boolean {
 
 export function calculatePointDistance(from: Point, to: Point): number {
   'worklet';
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  // The router calls this in its inner loop, where Math.hypot is measurably slower.
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /** `fraction` 0 gives `from` and 1 gives `to`. */

@@ -55,6 +55,11 @@ describe('listNearbySegments', () => {
     expect(listNearbySegments(grid, { x: 0, y: 900 }, { x: 5000, y: 900 }, 200)).toHaveLength(1);
   });
 
+  it('omits a segment that shares a cell with the line but lies beyond the padding', () => {
+    const grid = buildSegmentGrid([{ start: { x: 100, y: 300 }, end: { x: 400, y: 320 } }]);
+    expect(listNearbySegments(grid, { x: 0, y: 100 }, { x: 450, y: 100 }, 150)).toEqual([]);
+  });
+
   it('omits a segment that is inside the bounding box of the line but far from it', () => {
     const grid = buildSegmentGrid([{ start: { x: 4000, y: 100 }, end: { x: 4100, y: 100 } }]);
     expect(listNearbySegments(grid, { x: 0, y: 0 }, { x: 5000, y: 5000 }, 0)).toEqual([]);
@@ -129,6 +134,15 @@ describe('findLandSpans', () => {
       [7000, 4000],
       [2100, 2000],
     ]);
+  });
+
+  it('finds an island beyond a vertex that the leg only touches', () => {
+    const coast = buildTestCoast(island, buildRing([2000, 5500], [2500, 6000], [1500, 6000]));
+    expect(findSpanRanges(coast, westWater, eastWater)).toContainEqual([4000, 7000]);
+  });
+
+  it('finds the land ahead of a pin that lies exactly on the coast', () => {
+    expect(findSpanRanges(islandCoast, { x: 4000, y: 5500 }, eastWater)).toEqual([[4000, 7000]]);
   });
 
   it('ignores the quay that a leg starts on', () => {

@@ -1,4 +1,4 @@
-import type { Point } from '../geo';
+import { calculatePointDistance, type Point } from '../geo';
 import type { Segment } from './lineGeometry';
 
 /**
@@ -43,17 +43,34 @@ export function buildSegmentGrid<Item extends Segment>(segments: readonly Item[]
   return grid;
 }
 
-/** Returns, once each, every segment within `paddingMeters` of the line, and others that share a cell with it. */
+/** Returns, once each, every segment within `paddingMeters` of the line, and some others that share a cell with it. */
 export function listNearbySegments<Item extends Segment>(
   grid: SegmentGrid<Item>,
   from: Point,
   to: Point,
   paddingMeters: number,
 ): Item[] {
-  const segments: Item[] = [];
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  // An offset is a position across the line, multiplied by the line's length. It is calculated inline because without
+  // a JIT a function call per segment costs more than the arithmetic.
+  const lineOffset = deltaX * from.y - deltaY * from.x;
+  const paddingOffset = (paddingMeters + TOLERANCE_METERS) * calculatePointDistance(from, to);
+  const minOffset = lineOffset - paddingOffset;
+  const maxOffset = lineOffset + paddingOffset;
+
+  const segments = new Set<Item>();
   for (const key of listCellKeys(from, to, paddingMeters)) {
     const cell = grid.get(key);
-    if (cell) segments.push(...cell);
+    if (!cell) continue;
+    for (const segment of cell) {
+      const { start, end } = segment;
+      const startOffset = deltaX * start.y - deltaY * start.x;
+      const endOffset = deltaX * end.y - deltaY * end.x;
+      const isWhollyLeft = startOffset > maxOffset && endOffset > maxOffset;
+      const isWhollyRight = startOffset < minOffset && endOffset < minOffset;
+      if (!isWhollyLeft && !isWhollyRight) segments.add(segment);
+    }
   }
-  return [...new Set(segments)];
+  return [...segments];
 }
