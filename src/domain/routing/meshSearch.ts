@@ -6,16 +6,18 @@ import { findTriangleAt, type Mesh } from './mesh';
 import { advanceToPortal, estimateCostMeters, type Corridor, type Portal } from './portal';
 import { getNextHalfEdge, getTriangle, getTwin, listHalfEdges } from './triangulation';
 
-/** The triangles between two forks: from `firstHalfEdge` to the half-edge of `portal`. */
+/** The triangles between two forks: from `firstHalfEdge` to `portal`. */
 type Channel = { firstHalfEdge: number; portal: Portal };
 
-/** The state of one search. `isOpen` and `isCrossed` are indexed by half-edge. */
+/** The state of one search. Its arrays are indexed by half-edge. */
 type Search = {
   mesh: Mesh;
   goal: Point;
   goalTriangle: number;
   isOpen: Uint8Array;
   isCrossed: Uint8Array;
+  /** The lowest cost at which a narrow portal has been reached, from either side. 0 until it is reached. */
+  lowestCostsMeters: Float64Array;
   queue: FlatQueue<Channel>;
 };
 
@@ -23,12 +25,22 @@ type Search = {
 const MAX_CHANNEL_STEP_COUNT = 16;
 
 /** Returns the only way on from the triangle beyond `portal`, or `null` at a fork and at the goal. */
-function findOnlyExit({ mesh, goalTriangle, isOpen }: Search, portal: Portal): number | null {
-  const entry = getTwin(mesh, portal.halfEdge);
+function findOnlyExit({ goalTriangle, isOpen }: Search, { entry }: Portal): number | null {
   const firstExit = getNextHalfEdge(entry);
   const secondExit = getNextHalfEdge(firstExit);
   if (isOpen[firstExit] === isOpen[secondExit] || getTriangle(entry) === goalTriangle) return null;
   return isOpen[firstExit] ? firstExit : secondExit;
+}
+
+/** Every path through a narrow portal meets at one point, so only the cheapest continues. Returns false for the rest. */
+function recordArrival({ mesh, lowestCostsMeters }: Search, { entry, left, right, penaltyMeters }: Portal): boolean {
+  if (left !== right) return true;
+  const costMeters = left.lengthMeters + penaltyMeters;
+  const lowestCostMeters = lowestCostsMeters[entry];
+  if (lowestCostMeters && lowestCostMeters <= costMeters) return false;
+  lowestCostsMeters[entry] = costMeters;
+  lowestCostsMeters[getTwin(mesh, entry)] = costMeters;
+  return true;
 }
 
 /** Follows the channel that starts at `halfEdge` to its next fork, since only a fork needs a queue entry. */
@@ -37,6 +49,7 @@ function enqueueChannel(search: Search, corridor: Corridor, halfEdge: number): v
   let previous = corridor;
   let portal = advanceToPortal(search.mesh, previous, halfEdge);
   for (let stepCount = 0; stepCount < MAX_CHANNEL_STEP_COUNT; stepCount++) {
+    if (!recordArrival(search, portal)) return;
     const exit = findOnlyExit(search, portal);
     if (exit === null) break;
     previous = portal;
@@ -52,19 +65,18 @@ function markCrossed({ mesh, isCrossed }: Search, halfEdge: number): void {
 
 /** A*: extends the corridor with the lowest estimated cost until one enters the goal's triangle. */
 function findCorridor(search: Search, start: Point, startTriangle: number): Corridor | null {
-  const { mesh, goalTriangle, isCrossed, queue } = search;
+  const { goalTriangle, isCrossed, queue } = search;
   const startCorridor = { ...createFunnel(start), penaltyMeters: 0 };
   if (startTriangle === goalTriangle) return startCorridor;
 
   for (const halfEdge of listHalfEdges(startTriangle)) enqueueChannel(search, startCorridor, halfEdge);
   for (let channel = queue.pop(); channel; channel = queue.pop()) {
     const { firstHalfEdge, portal } = channel;
-    if (isCrossed[portal.halfEdge]) continue;
-    const entry = getTwin(mesh, portal.halfEdge);
-    if (getTriangle(entry) === goalTriangle) return portal;
+    if (isCrossed[portal.entry]) continue;
+    if (getTriangle(portal.entry) === goalTriangle) return portal;
     markCrossed(search, firstHalfEdge);
-    markCrossed(search, portal.halfEdge);
-    const firstExit = getNextHalfEdge(entry);
+    markCrossed(search, portal.entry);
+    const firstExit = getNextHalfEdge(portal.entry);
     enqueueChannel(search, portal, firstExit);
     enqueueChannel(search, portal, getNextHalfEdge(firstExit));
   }
@@ -78,8 +90,15 @@ export function searchMesh(mesh: Mesh, start: Point, goal: Point): Point[] | nul
   if (startTriangle === undefined || goalTriangle === undefined) return null;
 
   const isOpen = openDeadEnd(mesh, mesh.isOpen, goalTriangle);
-  const isCrossed = new Uint8Array(isOpen.length);
-  const search = { mesh, goal, goalTriangle, isOpen, isCrossed, queue: new FlatQueue<Channel>() };
+  const search: Search = {
+    mesh,
+    goal,
+    goalTriangle,
+    isOpen,
+    isCrossed: new Uint8Array(isOpen.length),
+    lowestCostsMeters: new Float64Array(isOpen.length),
+    queue: new FlatQueue(),
+  };
   const corridor = findCorridor(search, start, startTriangle);
   return corridor && listPathPoints(extendPath(corridor, goal));
 }

@@ -2,7 +2,7 @@ import { calculatePointDistance, findNearestSegmentPoint, interpolatePoint, type
 import { extendPath, findLastTurn, type Funnel, type PathNode } from './funnel';
 import { calculateCrossProduct } from './lineGeometry';
 import { METERS_PER_NM } from './localPlane';
-import { getNextHalfEdge, getStartVertex, type Triangulation } from './triangulation';
+import type { Triangulation } from './triangulation';
 
 /** The distance that a route keeps from land where there is room: one cable. */
 export const STAND_OFF_METERS = 0.1 * METERS_PER_NM;
@@ -13,24 +13,27 @@ const NARROWNESS_PENALTY_FACTOR = 20;
 
 /** The paths that lead through a sequence of portals, and the penalty collected on the way. */
 export type Corridor = Funnel & { penaltyMeters: number };
-/** A corridor that ends at `halfEdge`, an edge between two triangles of water. */
-export type Portal = Corridor & { halfEdge: number };
+/** A corridor that ends at an edge between two triangles of water. `entry` is its half-edge in the triangle ahead. */
+export type Portal = Corridor & { entry: number };
 
-/** Continues `corridor` across one triangle, to its exit at `halfEdge`. */
-export function advanceToPortal(triangulation: Triangulation, corridor: Corridor, halfEdge: number): Portal {
-  const leftVertex = getStartVertex(triangulation, halfEdge);
-  const rightVertex = getStartVertex(triangulation, getNextHalfEdge(halfEdge));
+/** Continues `corridor` across one triangle, to its half-edge `exit`. */
+export function advanceToPortal(triangulation: Triangulation, corridor: Corridor, exit: number): Portal {
+  // The arrays are read directly: a search calls this up to 20,000 times, and without a JIT no accessor is inlined.
+  const { vertices, startVertexIndices, twins } = triangulation;
+  const entry = twins[exit] as number;
+  const leftVertex = vertices[startVertexIndices[exit] as number] as Point;
+  const rightVertex = vertices[startVertexIndices[entry] as number] as Point;
   const widthMeters = calculatePointDistance(leftVertex, rightVertex);
-  const penaltyMeters =
-    corridor.penaltyMeters + NARROWNESS_PENALTY_FACTOR * Math.max(STAND_OFF_METERS - widthMeters, 0);
+  const missingWidthMeters = widthMeters < STAND_OFF_METERS ? STAND_OFF_METERS - widthMeters : 0;
+  const penaltyMeters = corridor.penaltyMeters + NARROWNESS_PENALTY_FACTOR * missingWidthMeters;
   // A narrow portal shrinks to its middle, which relaxes the stand-off in channels and harbours.
   if (widthMeters <= 2 * INSET_METERS) {
     const middle = extendPath(corridor, interpolatePoint(leftVertex, rightVertex, 0.5));
-    return { halfEdge, left: middle, right: middle, penaltyMeters };
+    return { entry, left: middle, right: middle, penaltyMeters };
   }
   const left = extendPath(corridor, interpolatePoint(leftVertex, rightVertex, INSET_METERS / widthMeters));
   const right = extendPath(corridor, interpolatePoint(rightVertex, leftVertex, INSET_METERS / widthMeters));
-  return { halfEdge, left, right, penaltyMeters };
+  return { entry, left, right, penaltyMeters };
 }
 
 /** Returns the point of `portal` that minimizes the distance from `origin` to it plus the distance on to `goal`. */
