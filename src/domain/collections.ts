@@ -19,7 +19,9 @@ type Cache<Key, Value> = { get: (key: Key) => Value | undefined; set: (key: Key,
 
 /** Returns the value of `key` in `cache`, after storing the result of `createValue` if there is none. */
 export function getOrCreate<Key, Value>(cache: Cache<Key, Value>, key: Key, createValue: () => Value): Value {
-  const value = cache.get(key) ?? createValue();
+  const cachedValue = cache.get(key);
+  if (cachedValue !== undefined) return cachedValue;
+  const value = createValue();
   cache.set(key, value);
   return value;
 }

@@ -1,7 +1,7 @@
 import { getOrCreate } from '../../domain/collections';
 import type { Coordinate } from '../../domain/geo';
 import { findLandSpans } from '../../domain/routing';
-import { MAX_WAYPOINT_COUNT, type Leg } from '../../domain/voyage';
+import { MAX_WAYPOINT_COUNT, type Leg, type Waypoint } from '../../domain/voyage';
 import { findCoveringRegionId } from './coveringRegion';
 import { loadCoastIndex } from './landQueries';
 
@@ -12,8 +12,8 @@ type LandCheck =
 const MAX_CACHED_CHECK_COUNT = 20 * MAX_WAYPOINT_COUNT;
 
 const checksByEnds = new Map<string, LandCheck>();
-// The plan, the chart and the rows each ask about the same leg, and formatting its ends as a key is the slow part.
-const checksByLeg = new WeakMap<Leg, LandCheck>();
+// An edit keeps the identity of the waypoints that it does not change, which is cheaper to look up than their positions.
+const checksByArrival = new WeakMap<Waypoint, { departure: Waypoint; check: LandCheck }>();
 
 function checkDirectLeg(from: Coordinate, to: Coordinate): LandCheck {
   const regionId = findCoveringRegionId(from, to);
@@ -30,5 +30,11 @@ function checkEnds(from: Coordinate, to: Coordinate): LandCheck {
 /** Memoized by the ends of the leg, so that an edit costs only the checks of the legs that it changes. */
 export function checkLegForLand(leg: Leg): LandCheck {
   if (leg.isDetour) return { status: 'noCrossingFound' };
-  return getOrCreate(checksByLeg, leg, () => checkEnds(leg.from.waypoint, leg.to.waypoint));
+  const departure = leg.from.waypoint;
+  const arrival = leg.to.waypoint;
+  const cachedEntry = checksByArrival.get(arrival);
+  if (cachedEntry?.departure === departure) return cachedEntry.check;
+  const check = checkEnds(departure, arrival);
+  checksByArrival.set(arrival, { departure, check });
+  return check;
 }

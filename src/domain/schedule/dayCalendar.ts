@@ -1,7 +1,7 @@
 import { addDaysToDate } from '../format';
 import type { Coordinate } from '../geo';
 import type { DayRoute } from '../voyage';
-import { convertToEpochMs, convertToMinuteOfDay, type LocalDate } from './localTime';
+import { convertToEpochMs, createMinuteOfDayConverter, type LocalDate } from './localTime';
 import { calculateSunTimes, isPolarNight } from './sunTimes';
 
 export type SunEvent = { epochMs: number; minuteOfDay: number };
@@ -27,9 +27,10 @@ function calculateDaylight(start: Coordinate, end: Coordinate, localDate: LocalD
     const isDark = [start, end].some((coordinate) => isPolarNight(coordinate, isoDate, timeZone));
     return { kind: isDark ? 'polarNight' : 'polarDay' };
   }
+  const convertToMinuteOfDay = createMinuteOfDayConverter(localDate);
   const createSunEvent = (date: Date) => ({
     epochMs: date.getTime(),
-    minuteOfDay: convertToMinuteOfDay(localDate, date.getTime()),
+    minuteOfDay: convertToMinuteOfDay(date.getTime()),
   });
   return { kind: 'normal', sunrise: createSunEvent(sunrise), sunset: createSunEvent(sunset) };
 }

@@ -1,6 +1,6 @@
 import type { DayRoute } from '../voyage';
 import type { DayCalendar, Daylight } from './dayCalendar';
-import { convertToMinuteOfDay, MS_PER_MINUTE } from './localTime';
+import { createMinuteOfDayConverter, MS_PER_MINUTE } from './localTime';
 
 // Every minuteOfDay is a local clock time, unrounded, and exceeds 1440 after midnight.
 
@@ -46,12 +46,15 @@ function calculateMinutesOutsideDaylight(calendar: DayCalendar | null, elapsedMi
   };
 }
 
-export function buildDaySchedule(dayRoute: DayRoute, calendar: DayCalendar | null, speedKnots: number): DaySchedule {
-  const getClockTime = (minutesSinceDeparture: number) =>
-    calendar
-      ? convertToMinuteOfDay(calendar, calendar.departureEpochMs + minutesSinceDeparture * MS_PER_MINUTE)
-      : dayRoute.day.departureMinuteOfDay + minutesSinceDeparture;
+/** Returns a function from the minutes since departure to the clock time. */
+function createClock({ day }: DayRoute, calendar: DayCalendar | null): (elapsedMinutes: number) => number {
+  if (!calendar) return (elapsedMinutes) => day.departureMinuteOfDay + elapsedMinutes;
+  const convertToMinuteOfDay = createMinuteOfDayConverter(calendar);
+  return (elapsedMinutes) => convertToMinuteOfDay(calendar.departureEpochMs + elapsedMinutes * MS_PER_MINUTE);
+}
 
+export function buildDaySchedule(dayRoute: DayRoute, calendar: DayCalendar | null, speedKnots: number): DaySchedule {
+  const getClockTime = createClock(dayRoute, calendar);
   const legTimes: LegTimes[] = [];
   let elapsedMinutes = 0;
   for (const leg of dayRoute.legs) {

@@ -1,4 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
+import memoizeOne from 'memoize-one';
 import { getOrCreate } from '../collections';
 
 export const MS_PER_MINUTE = 60_000;
@@ -16,11 +17,10 @@ function getOffsetAtUtcMidnight(timeZone: string, epochDay: number): number {
   );
 }
 
-function getOffsetMinutes(timeZone: string, epochMs: number): number {
-  const epochDay = Math.floor(epochMs / MS_PER_DAY);
+/** `null` when the offset changes during the UTC day. */
+function getConstantOffsetMinutes(timeZone: string, epochDay: number): number | null {
   const offsetMinutes = getOffsetAtUtcMidnight(timeZone, epochDay);
-  const hasTransition = offsetMinutes !== getOffsetAtUtcMidnight(timeZone, epochDay + 1);
-  return hasTransition ? IANAZone.create(timeZone).offset(epochMs) : offsetMinutes;
+  return offsetMinutes === getOffsetAtUtcMidnight(timeZone, epochDay + 1) ? offsetMinutes : null;
 }
 
 /** A clock time that daylight saving skips moves forward by the length of the gap. */
@@ -34,7 +34,16 @@ export function convertToEpochMs({ isoDate, timeZone }: LocalDate, minuteOfDay: 
   return DateTime.fromISO(isoDate, { zone: timeZone }).set(clockTime).toMillis();
 }
 
-/** Returns the local clock time in minutes from the midnight that starts `isoDate`. The next date starts at 1440. */
-export function convertToMinuteOfDay({ isoDate, timeZone }: LocalDate, epochMs: number): number {
-  return (epochMs - Date.parse(isoDate)) / MS_PER_MINUTE + getOffsetMinutes(timeZone, epochMs);
+/**
+ * Returns a function that converts an instant to the local clock time, in minutes from the midnight that starts
+ * `isoDate`. The next date starts at 1440.
+ */
+export function createMinuteOfDayConverter({ isoDate, timeZone }: LocalDate): (epochMs: number) => number {
+  const utcMidnightEpochMs = Date.parse(isoDate);
+  const getDayOffsetMinutes = memoizeOne((epochDay: number) => getConstantOffsetMinutes(timeZone, epochDay));
+  return (epochMs) => {
+    const offsetMinutes =
+      getDayOffsetMinutes(Math.floor(epochMs / MS_PER_DAY)) ?? IANAZone.create(timeZone).offset(epochMs);
+    return (epochMs - utcMidnightEpochMs) / MS_PER_MINUTE + offsetMinutes;
+  };
 }
