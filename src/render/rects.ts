@@ -45,6 +45,15 @@ export function getSegmentBounds(from: Point, to: Point): Rect {
   };
 }
 
+/** Returns the smallest rectangle that contains all of `rects`. With no `rects`, it overlaps nothing. */
+export function mergeRects(rects: readonly Rect[]): Rect {
+  const x = Math.min(...rects.map((rect) => rect.x));
+  const y = Math.min(...rects.map((rect) => rect.y));
+  const right = Math.max(...rects.map((rect) => rect.x + rect.width));
+  const bottom = Math.max(...rects.map((rect) => rect.y + rect.height));
+  return { x, y, width: right - x, height: bottom - y };
+}
+
 export function containsRect(outer: Rect, inner: Rect): boolean {
   return (
     inner.x >= outer.x &&

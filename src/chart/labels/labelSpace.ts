@@ -1,6 +1,6 @@
 import { findRegionAt, isOnLand } from '../../catalog';
 import { areRectsOverlapping, convertScreenToCoordinate, type Point, type Rect, type Viewport } from '../../domain/geo';
-import { containsRect, expandRect } from '../../render/rects';
+import { containsRect, expandRect, mergeRects } from '../../render/rects';
 import type { SceneLeg } from '../scene/buildChartScene';
 import { clipSegment, type Segment } from '../scene/segments';
 
@@ -24,6 +24,15 @@ const LABEL_SPACING = 3;
 const COSTS = { coversLand: 1, coversOtherLeg: 2, coversSelectedLeg: 4 };
 /** Where along its width a label is tested for land. */
 const LAND_SAMPLE_FRACTIONS = [0.2, 0.5, 0.8];
+
+/** Keeps only the obstacles inside `area`, so that each candidate there is tested against few of them. */
+function cropSpace(space: LabelSpace, area: Rect): LabelSpace {
+  return {
+    ...space,
+    occupiedRects: space.occupiedRects.filter((rect) => areRectsOverlapping(rect, area)),
+    routeSegments: space.routeSegments.filter((segment) => clipSegment(segment, area)),
+  };
+}
 
 function isRectFree(rect: Rect, { bounds, occupiedRects }: LabelSpace): boolean {
   return containsRect(bounds, rect) && !occupiedRects.some((occupiedRect) => areRectsOverlapping(rect, occupiedRect));
@@ -59,12 +68,13 @@ export function reserveBestCandidate<Candidate extends LabelCandidate>(
   space: LabelSpace,
   isRectAllowed: (rect: Rect) => boolean = () => true,
 ): Candidate | undefined {
+  const nearbySpace = cropSpace(space, mergeRects(candidates.map(({ rect }) => rect)));
   let bestCandidate: Candidate | undefined;
   let bestCost = isSelected ? Infinity : COSTS.coversOtherLeg;
   for (const candidate of candidates) {
     if (bestCost === 0) break;
-    if (!isRectFree(candidate.rect, space) || !isRectAllowed(candidate.rect)) continue;
-    const routeCost = calculateRouteCost(candidate, space);
+    if (!isRectFree(candidate.rect, nearbySpace) || !isRectAllowed(candidate.rect)) continue;
+    const routeCost = calculateRouteCost(candidate, nearbySpace);
     if (routeCost >= bestCost) continue;
     const cost = routeCost + calculateLandCost(candidate, space);
     if (cost >= bestCost) continue;

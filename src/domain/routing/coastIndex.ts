@@ -7,7 +7,13 @@ import { buildSegmentGrid, listNearbySegments, type SegmentGrid } from './segmen
 /** One edge of a ring, with land to its left. */
 export type CoastSegment = Segment & { isClipEdge: boolean };
 /** A sheet in its local plane, ready for queries. */
-export type CoastIndex = { plane: LocalPlane; segments: CoastSegment[]; grid: SegmentGrid<CoastSegment> };
+export type CoastIndex = {
+  plane: LocalPlane;
+  segments: CoastSegment[];
+  grid: SegmentGrid<CoastSegment>;
+  /** A cache for the cells of `grid` that no coast passes through, and so are all land or all water. */
+  isLandByCellKey: Map<number, boolean>;
+};
 
 function projectRing(ring: readonly Coordinate[], bbox: BoundingBox, plane: LocalPlane): CoastSegment[] {
   const points = ring.map(plane.convertToPoint);
@@ -21,7 +27,7 @@ function projectRing(ring: readonly Coordinate[], bbox: BoundingBox, plane: Loca
 export function buildCoastIndex({ bbox, rings }: CoastlineSheet): CoastIndex {
   const plane = createLocalPlane(bbox);
   const segments = rings.flatMap((ring) => projectRing(ring, bbox, plane));
-  return { plane, segments, grid: buildSegmentGrid(segments) };
+  return { plane, segments, grid: buildSegmentGrid(segments), isLandByCellKey: new Map() };
 }
 
 /** The order of the result is unspecified. */

@@ -13,6 +13,10 @@ const ROW_STRIDE = 4096;
 /** Absorbs rounding where a line passes exactly along the edge or through the corner of a cell. */
 const TOLERANCE_METERS = 0.01;
 
+export function getCellKey({ x, y }: Point): number {
+  return Math.floor(y / CELL_SIZE_METERS) * ROW_STRIDE + Math.floor(x / CELL_SIZE_METERS);
+}
+
 /** Returns the keys of the cells within `paddingMeters` of the line, row by row. */
 function listCellKeys(from: Point, to: Point, paddingMeters: number): number[] {
   if (from.y > to.y) return listCellKeys(to, from, paddingMeters);

@@ -1,8 +1,9 @@
+import { getOrCreate } from '../collections';
 import { calculatePointDistance, clampNumber, findNearestSegmentPoint, interpolatePoint, type Point } from '../geo';
 import { listCrossedSegments, type CoastIndex, type CoastSegment } from './coastIndex';
 import { measureSegmentDistance } from './lineGeometry';
 import { METERS_PER_NM } from './localPlane';
-import { listNearbySegments } from './segmentGrid';
+import { getCellKey, listNearbySegments } from './segmentGrid';
 
 /** The point of `segment` that is nearest to a queried point. */
 type ShorePoint = { point: Point; segment: CoastSegment; distanceMeters: number };
@@ -17,10 +18,16 @@ const SEGMENT_END_MARGIN_METERS = 25;
 const COAST_TOLERANCE_METERS = 0.5;
 
 /** Ray casting: a ray from a point on land to beyond all land crosses an odd number of segments. */
-export function isPointOnLand(coast: CoastIndex, point: Point): boolean {
-  if (!coast.plane.isInBounds(point)) return false;
+function isInsideRing(coast: CoastIndex, point: Point): boolean {
   const rayEnd = { x: coast.plane.max.x + 1, y: point.y };
   return listCrossedSegments(coast, point, rayEnd).length % 2 === 1;
+}
+
+export function isPointOnLand(coast: CoastIndex, point: Point): boolean {
+  if (!coast.plane.isInBounds(point)) return false;
+  const cellKey = getCellKey(point);
+  if (coast.grid.has(cellKey)) return isInsideRing(coast, point);
+  return getOrCreate(coast.isLandByCellKey, cellKey, () => isInsideRing(coast, point));
 }
 
 /** Clip edges are not shore. */
