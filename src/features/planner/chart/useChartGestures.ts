@@ -2,8 +2,10 @@ import { useMemo, useState } from 'react';
 import { findLegAt } from '../../../chart/scene/findLegAt';
 import { convertCoordinateToScreen, type Coordinate, type Point } from '../../../domain/geo';
 import { useServices } from '../../../services/ServicesContext';
+import { createFrameThrottle } from '../../../ui/createFrameThrottle';
 import { useStableCallback } from '../../../ui/useStableCallback';
 import { useCommands } from '../editing/CommandsProvider';
+import type { DraggedPin } from '../state/observePlan';
 import { usePlannerState } from '../state/plannerState';
 
 type RefusedTap = { point: Point; sequenceNumber: number };
@@ -14,6 +16,7 @@ export function useChartGestures() {
   const state = usePlannerState();
   const { playHaptic } = useServices();
   const [refusedTap, setRefusedTap] = useState<RefusedTap | null>(null);
+  const [dragThrottle] = useState(() => createFrameThrottle<DraggedPin>(state.draggedPin.setValue));
 
   const onPress = useStableCallback((coordinate: Coordinate) => {
     const activity = state.activity.getValue();
@@ -48,15 +51,16 @@ export function useChartGestures() {
         state.isDraggingPin.setValue(true);
         playHaptic('medium');
       },
-      onPinDrag: (waypointId: string, coordinate: Coordinate) => state.draggedPin.setValue({ waypointId, coordinate }),
+      onPinDrag: (waypointId: string, coordinate: Coordinate) => dragThrottle.pushValue({ waypointId, coordinate }),
       onPinDragEnd(waypointId: string, coordinate: Coordinate) {
+        dragThrottle.cancelPendingValue();
         commands.moveWaypoint(waypointId, coordinate);
         commands.endActivity();
         state.draggedPin.setValue(null);
         state.isDraggingPin.setValue(false);
       },
     }),
-    [commands, onPress, playHaptic, state],
+    [commands, dragThrottle, onPress, playHaptic, state],
   );
 
   return { gestureHandlers, refusedTap };
