@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Fragment, memo } from 'react';
+import { Fragment, memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { checkLegForLand } from '../../../catalog';
 import { getItemAt } from '../../../domain/collections';
 import { describeDuration, describeLeg, formatClockTime, type UnitSystem } from '../../../domain/format';
 import type { LegTimes } from '../../../domain/schedule';
-import type { Leg } from '../../../domain/voyage';
+import { MAX_WAYPOINT_COUNT, type Leg } from '../../../domain/voyage';
 import { useSetting } from '../../../store/hooks';
 import { Chip } from '../../../ui/Chip';
 import { InlineAlert } from '../../../ui/InlineAlert';
@@ -16,6 +16,9 @@ import { usePlan } from '../state/usePlan';
 import { ArrivalRow } from './ArrivalRow';
 import { ROW_COLLAPSE_DURATION_MS } from './dayMetrics';
 import { StartRow } from './StartRow';
+
+/** Fills the tallest panel. The rows of a longer day follow in a background render. */
+const INITIAL_ROW_COUNT = 24;
 
 function describeArrival(leg: Leg, { arrivalMinuteOfDay, ashoreMinutes }: LegTimes, unit: UnitSystem): string {
   const { pinNumber, displayName } = leg.to;
@@ -39,6 +42,7 @@ export function StopList() {
   const unit = useSetting('unit');
   const { dayNumber, stops, legs, schedule } = usePlan().selectedDay;
   const start = getItemAt(stops, 0);
+  const maxRowCount = useDeferredValue(MAX_WAYPOINT_COUNT, INITIAL_ROW_COUNT);
   return (
     <View style={styles.list}>
       <StartRow
@@ -51,7 +55,7 @@ export function StopList() {
         hasLegs={legs.length > 0}
         departureMinuteOfDay={schedule.departureMinuteOfDay}
       />
-      {legs.map((leg, legIndex) => (
+      {legs.slice(0, maxRowCount).map((leg, legIndex) => (
         <Fragment key={leg.to.waypoint.id}>
           <ArrivalRow
             // A new key fades the row in again when its leg gains or loses a detour.

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clampNumber } from '../../../domain/geo';
 import { Button } from '../../../ui/Button';
@@ -19,6 +19,8 @@ const SETTLE_TIMING = { duration: 180 };
 type SwipeToDeleteProps = PropsWithChildren<{
   testID: string;
   isEnabled: boolean;
+  /** Applied to the view that slides, which saves the row an animated view of its own. */
+  opacity: SharedValue<number>;
   /** True from the start of a swipe until the row has closed again. */
   isSwiped: boolean;
   onSwipedChange: (isSwiped: boolean) => void;
@@ -29,7 +31,8 @@ type SwipeToDeleteProps = PropsWithChildren<{
  * A swipe to the left uncovers a Delete button, which is mounted only then. Gesture Handler's ReanimatedSwipeable
  * mounts several animated views and gestures per row, which is too slow for a long day.
  */
-export function SwipeToDelete({ testID, isEnabled, isSwiped, onSwipedChange, onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete(props: SwipeToDeleteProps) {
+  const { testID, isEnabled, opacity, isSwiped, onSwipedChange, onDelete, children } = props;
   const styles = useStyles();
   const actionWidth = clampNumber(ACTION_WIDTH * useWindowDimensions().fontScale, ACTION_WIDTH, MAX_ACTION_WIDTH);
   const translateX = useSharedValue(0);
@@ -62,7 +65,7 @@ export function SwipeToDelete({ testID, isEnabled, isSwiped, onSwipedChange, onD
         </View>
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.content, { transform: [{ translateX }] }]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, { opacity, transform: [{ translateX }] }]}>{children}</Animated.View>
       </GestureDetector>
     </>
   );

@@ -1,8 +1,8 @@
 import { useRef, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { FadeInView } from '../../../ui/FadeInView';
 import { createStyles, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useFadeIn } from '../../../ui/useFadeIn';
 import { useSelector } from '../../../ui/useObservable';
 import { useCommands } from '../editing/CommandsProvider';
 import { getActiveWaypointId, usePlannerState } from '../state/plannerState';
@@ -25,6 +25,7 @@ export function WaypointRow({ waypointId, description, isSwipeable, children }: 
   const isActive = useSelector(usePlannerState().activity, (activity) => getActiveWaypointId(activity) === waypointId);
   const rowRef = useRef<View>(null);
   const [isSwiped, setIsSwiped] = useState(false);
+  const opacity = useFadeIn();
 
   function performAction(actionName: string) {
     const anchor = rowRef.current;
@@ -40,26 +41,25 @@ export function WaypointRow({ waypointId, description, isSwipeable, children }: 
   }
 
   return (
-    <FadeInView>
-      <SwipeToDelete
-        testID={`swipe-${waypointId}`}
-        isEnabled={isSwipeable}
-        isSwiped={isSwiped}
-        onSwipedChange={setIsSwiped}
-        onDelete={() => deleteWaypoint(waypointId)}
+    <SwipeToDelete
+      testID={`swipe-${waypointId}`}
+      isEnabled={isSwipeable}
+      opacity={opacity}
+      isSwiped={isSwiped}
+      onSwipedChange={setIsSwiped}
+      onDelete={() => deleteWaypoint(waypointId)}
+    >
+      <Touchable
+        ref={rowRef}
+        accessibilityLabel={description}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
+        onPress={handlePress}
+        style={[styles.row, (isActive || isSwiped) && styles.activeRow]}
       >
-        <Touchable
-          ref={rowRef}
-          accessibilityLabel={description}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
-          onPress={handlePress}
-          style={[styles.row, (isActive || isSwiped) && styles.activeRow]}
-        >
-          {children}
-        </Touchable>
-      </SwipeToDelete>
-    </FadeInView>
+        {children}
+      </Touchable>
+    </SwipeToDelete>
   );
 }
 

@@ -9,6 +9,7 @@ import { DAY_CARD_INSET, DAY_CARD_PADDING, DAY_SELECTION_DURATION_MS, DAY_TEXT_I
 import { DaySummary } from '../day/DaySummary';
 import { FirstDayCard } from '../day/FirstDayCard';
 import { usePlannerLayout } from '../layout/usePlannerLayout';
+import { usePlannerState } from '../state/plannerState';
 import { useHasWaypoints, usePlanValue } from '../state/usePlan';
 import { AddDayButton } from './AddDayButton';
 import { CruisingGroundPicker } from './CruisingGroundPicker';
@@ -29,6 +30,8 @@ export function DayList({ isSelectedDayOnly = false }: { isSelectedDayOnly?: boo
   const { scrollRef, handleCardLayout, handleListLayout, handleListScroll } = useSelectedDayScroll();
   const { isTextVeryLarge } = useLayout();
   const { size } = usePlannerLayout();
+  const { dayListMoveCount } = usePlannerState();
+  const reportListMove = () => dayListMoveCount.setValue(dayListMoveCount.getValue() + 1);
 
   const header = isSelectedDayOnly ? <DayStrip /> : <VoyageHeader />;
   const isHeaderFixed = isSelectedDayOnly || (!isTextVeryLarge && size.height >= MIN_FIXED_HEADER_WINDOW_HEIGHT);
@@ -45,7 +48,11 @@ export function DayList({ isSelectedDayOnly = false }: { isSelectedDayOnly?: boo
         testID="day-list"
         scrollEventThrottle={50}
         onLayout={handleListLayout}
-        onScroll={handleListScroll}
+        onScroll={(event) => {
+          handleListScroll(event);
+          reportListMove();
+        }}
+        onContentSizeChange={reportListMove}
       >
         {!isHeaderFixed && header}
         {dayNumbers.map((dayNumber) =>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findStop } from '../../../domain/voyage';
 import { Chip } from '../../../ui/Chip';
@@ -35,7 +36,7 @@ function SelectedDayTarget() {
 }
 
 /** Says what choosing a result will do. */
-export function SearchTarget({ purpose }: { purpose: SearchPurpose }) {
+export const SearchTarget = memo(function SearchTarget({ purpose }: { purpose: SearchPurpose }) {
   const { route } = usePlan();
   if (purpose.kind === 'add') return <SelectedDayTarget />;
   const name = findStop(route, purpose.waypointId)?.displayName;
@@ -44,7 +45,7 @@ export function SearchTarget({ purpose }: { purpose: SearchPurpose }) {
       {purpose.kind === 'insert' ? `Insert a waypoint before ${name}` : `Move ${name} to…`}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { paddingTop: spacing.sm, paddingLeft: spacing.lg },

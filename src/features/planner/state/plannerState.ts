@@ -33,6 +33,8 @@ export function createPlannerState(store: AppStore) {
     liveFigures: observeLiveFigures(plan, draggedPin, draftSpeedKnots),
     activity: createObservable<Activity | null>(null),
     detent: createObservable<Detent>('half'),
+    /** Counts each scroll and change of height of the day list, either of which can bring other rows on screen. */
+    dayListMoveCount: createObservable(0),
     isDraggingPin: createObservable(false),
     isRouting: createObservable(false),
   };
