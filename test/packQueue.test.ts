@@ -10,6 +10,7 @@ import {
   respondWithTile,
   setUpTileServer,
   startDownload,
+  startPackManager,
   tileRequests,
   withholdResponse,
 } from './support/tileServer';
@@ -19,6 +20,10 @@ setUpTileServer();
 const TILE_COUNT = listPackTiles(REGION_ID).length;
 /** Every tile once, and the tile that was in flight at the interruption a second time. */
 const RESUMED_REQUEST_COUNT = TILE_COUNT + 1;
+
+function delayOperation(runOperation, delayMs: number) {
+  return (...args) => new Promise((resolve) => setTimeout(() => resolve(runOperation(...args)), delayMs));
+}
 
 describe('the download queue', () => {
   it('stores every tile of a pack with one request each', async () => {
@@ -88,12 +93,18 @@ describe('a lost connection', () => {
 describe('deletion', () => {
   it('leaves no file when a tile is being written', async () => {
     const { manager, files, readPack, countStoredTiles } = await startDownload([withholdResponse]);
-    const { moveFile } = files;
-    files.moveFile = (...paths) => new Promise((resolve) => setTimeout(() => resolve(moveFile(...paths)), 500));
+    files.moveFile = delayOperation(files.moveFile, 500);
     await jest.advanceTimersByTimeAsync(11_000);
     await Promise.all([manager.deletePack(REGION_ID), jest.runAllTimersAsync()]);
     expect(readPack()).toMatchObject({ state: 'notDownloaded', tilesDone: 0, bytesDone: 0 });
     expect(await countStoredTiles()).toBe(0);
+  });
+
+  it('ends before a download that is requested meanwhile begins', async () => {
+    const { manager, files, requestPack, countStoredTiles } = await startDownload([withholdResponse]);
+    files.deleteDirectory = delayOperation(files.deleteDirectory, 500);
+    await Promise.all([manager.deletePack(REGION_ID), requestPack(), jest.runAllTimersAsync()]);
+    expect(await countStoredTiles()).toBe(TILE_COUNT);
   });
 
   it('of the running pack lets the next one complete', async () => {
@@ -117,6 +128,15 @@ describe('a relaunch', () => {
     const { copyFiles } = await startDownload([withholdResponse]);
     const { readPack } = await launchPacks({ files: copyFiles(), isOnline: createObservable(false) });
     expect(readPack()).toMatchObject({ state: 'failed', error: 'offline', tilesDone: INITIAL_TILE_COUNT });
+  });
+
+  it('keeps a request that precedes the loading of the state file', async () => {
+    const files = (await startDownload()).copyFiles();
+    files.readFile = delayOperation(files.readFile, 5000);
+    const { requestPack, readPack } = startPackManager({ files });
+    await requestPack('seychelles');
+    await jest.runAllTimersAsync();
+    expect(readPack('seychelles').state).toBe('ready');
   });
 
   it('does not resume a pack that the user paused', async () => {

@@ -16,8 +16,8 @@ export type PackManager = {
   watchConnectivity: () => () => void;
   /** Sets `tilesTotal` of a pack that was never requested, for its size estimate. Decodes the coastline. */
   countPackTiles: (regionId: string) => void;
-  /** Queues a new download, or the rest of a paused or failed one. */
-  requestPack: (regionId: string) => void;
+  /** Queues a new download, or the rest of a paused or failed one. Never rejects. */
+  requestPack: (regionId: string) => Promise<void>;
   pausePack: (regionId: string) => void;
   /** Rejects when the files cannot be deleted. */
   deletePack: (regionId: string) => Promise<void>;
@@ -29,6 +29,7 @@ export function createPackManager(host: TileHost, files: PackFiles, isOnline: Ob
     downloadPack({ regionId, store, host, files, signal }),
   );
   const pausePack = (regionId: string) => applyPackEvent(store, regionId, { type: 'paused' });
+  const deletionsByRegionId = new Map<string, Promise<void>>();
   let restoration: Promise<void> | undefined;
 
   // Waiting packs fail too: the next connection may be metered, so nothing resumes without Retry.
@@ -39,6 +40,23 @@ export function createPackManager(host: TileHost, files: PackFiles, isOnline: Ob
     }
   }
 
+  function restoreOnce(): Promise<void> {
+    restoration ??= restorePacks(store, files).then(failDownloadsIfOffline);
+    return restoration;
+  }
+
+  async function deletePackFiles(regionId: string): Promise<void> {
+    pausePack(regionId);
+    await queue.waitForDownload(regionId);
+    try {
+      await files.deleteDirectory(regionId);
+    } catch (error) {
+      await reconcilePack(store, files, regionId);
+      throw error;
+    }
+    applyPackEvent(store, regionId, { type: 'deleted' });
+  }
+
   return {
     store,
     host,
@@ -46,8 +64,7 @@ export function createPackManager(host: TileHost, files: PackFiles, isOnline: Ob
     pausePack,
     watchConnectivity: () => isOnline.subscribe(failDownloadsIfOffline),
     async setForeground(isForeground) {
-      restoration ??= restorePacks(store, files).then(failDownloadsIfOffline);
-      await restoration;
+      await restoreOnce();
       queue.setEnabled(isForeground);
     },
     countPackTiles(regionId) {
@@ -55,22 +72,18 @@ export function createPackManager(host: TileHost, files: PackFiles, isOnline: Ob
       const progress = { tilesDone: 0, tilesTotal: listPackTiles(regionId).length, bytesDone: 0 };
       applyPackEvent(store, regionId, { type: 'tilesCounted', progress });
     },
-    requestPack(regionId) {
+    async requestPack(regionId) {
+      // Either of these would overwrite the request when it ends.
+      await Promise.allSettled([restoreOnce(), deletionsByRegionId.get(regionId)]);
       const lastRegionId = listRegionIdsInState(store, 'downloading').at(-1);
       const queueIndex = lastRegionId ? getPack(store, lastRegionId).queueIndex + 1 : 0;
       applyPackEvent(store, regionId, { type: 'requested', queueIndex });
       failDownloadsIfOffline();
     },
-    async deletePack(regionId) {
-      pausePack(regionId);
-      await queue.waitForDownload(regionId);
-      try {
-        await files.deleteDirectory(regionId);
-      } catch (error) {
-        await reconcilePack(store, files, regionId);
-        throw error;
-      }
-      applyPackEvent(store, regionId, { type: 'deleted' });
+    deletePack(regionId) {
+      const deletion = deletePackFiles(regionId);
+      deletionsByRegionId.set(regionId, deletion);
+      return deletion;
     },
   };
 }

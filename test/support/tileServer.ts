@@ -39,11 +39,11 @@ export function setUpTileServer(): void {
 }
 
 /** Does what an app launch does for packs. Pass the `files` of an earlier launch for a relaunch. */
-export async function launchPacks({ files = createTestPackFiles(), isOnline = createObservable(true) } = {}) {
+export function startPackManager({ files = createTestPackFiles(), isOnline = createObservable(true) } = {}) {
   const manager = createPackManager(TILE_HOST, files, isOnline);
   manager.watchConnectivity();
-  await Promise.all([manager.setForeground(true), jest.advanceTimersByTimeAsync(1000)]);
   return {
+    restoration: manager.setForeground(true),
     manager,
     files,
     isOnline,
@@ -53,10 +53,17 @@ export async function launchPacks({ files = createTestPackFiles(), isOnline = cr
     copyFiles: () => createTestPackFiles(new Map(files.contents)),
     /** Resolves when the download has ended or waits for a timer. */
     async requestPack(regionId = REGION_ID) {
-      manager.requestPack(regionId);
+      void manager.requestPack(regionId);
       await jest.advanceTimersByTimeAsync(0);
     },
   };
+}
+
+/** Resolves once the stored packs are restored. */
+export async function launchPacks(options?: Parameters<typeof startPackManager>[0]) {
+  const packs = startPackManager(options);
+  await Promise.all([packs.restoration, jest.advanceTimersByTimeAsync(1000)]);
+  return packs;
 }
 
 /** Downloads the first tiles of a pack, and answers the requests after them with `responders`. */

@@ -18,7 +18,7 @@ export type PackActions = {
 export function usePackActions(manager: PackManager, region: Region): PackActions {
   const { dialogs } = useServices();
   const showToast = useShowToast();
-  const requestPack = () => manager.requestPack(region.id);
+  const requestPack = () => void manager.requestPack(region.id);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.confirmAction({
