@@ -96,7 +96,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: addHairline(shadows.panel, colors.border),
   },
-  controls: { gap: spacing.lg, padding: PANEL_PADDING, paddingBottom: spacing.xs },
-  section: { gap: spacing.sm },
+  // Every control fits an 11-inch iPad without scrolling, also with the row of days shown.
+  controls: { gap: spacing.md, paddingTop: spacing.lg, paddingHorizontal: PANEL_PADDING },
+  section: { gap: spacing.xs + spacing.xxs },
   actions: { gap: spacing.sm, marginHorizontal: PANEL_PADDING, marginTop: spacing.sm, marginBottom: spacing.lg },
 }));

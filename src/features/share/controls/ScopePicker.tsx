@@ -60,6 +60,6 @@ export const ScopePicker = memo(function ScopePicker({ voyageId, route, selected
 });
 
 const styles = StyleSheet.create({
-  picker: { gap: spacing.sm },
+  picker: { gap: spacing.xs },
   day: { width: 39, height: 36, alignItems: 'center', justifyContent: 'center' },
 });
