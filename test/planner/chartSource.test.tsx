@@ -36,6 +36,13 @@ describe('without a connection', () => {
     expect(screen.getByText('Chart unavailable offline here')).toBeOnTheScreen();
   });
 
+  it('the chart keeps its labels clear of the banner', async () => {
+    await launchOffline({ voyages: [seaVoyage] });
+    const layout = { x: 0, y: 120, width: 393, height: 60 };
+    fireEvent(screen.getByTestId('chart-notices'), 'layout', { nativeEvent: { layout } });
+    expect(screen.UNSAFE_getByType(CoastlineChart).props.controlRects).toContainEqual(layout);
+  });
+
   it("Apple's layers are disabled, with the reason", async () => {
     await launchOffline({ voyages: [seaVoyage] });
     await pressButton('Chart layers');

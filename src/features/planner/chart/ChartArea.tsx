@@ -1,5 +1,6 @@
-import { useMemo, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Rect } from '../../../domain/geo';
 import { ChartControls } from '../controls/ChartControls';
 import { LayersPopover } from '../controls/LayersPopover';
 import { calculateControlLayout } from '../layout/controlLayout';
@@ -14,10 +15,11 @@ export function ChartArea({ children }: PropsWithChildren) {
   const source = useChartSource();
   const isAppleMapShown = source.mapStyle !== null;
   const controlLayout = useMemo(() => calculateControlLayout(layout, isAppleMapShown), [layout, isAppleMapShown]);
+  const [noticeFrame, setNoticeFrame] = useState<Rect | null>(null);
   const controlRects = useMemo(() => {
     const statusBarRect = { x: 0, y: 0, width: layout.size.width, height: layout.visibleFrame.y };
-    return [statusBarRect, ...Object.values(controlLayout.frames)];
-  }, [layout, controlLayout]);
+    return [statusBarRect, ...Object.values(controlLayout.frames), ...(noticeFrame ? [noticeFrame] : [])];
+  }, [layout, controlLayout, noticeFrame]);
   return (
     <>
       <View aria-hidden={layout.isChartHidden} style={StyleSheet.absoluteFill}>
@@ -25,7 +27,7 @@ export function ChartArea({ children }: PropsWithChildren) {
         <ChartControls source={source} controlLayout={controlLayout} />
       </View>
       {children}
-      <ChartNotices source={source} controlLayout={controlLayout} />
+      <ChartNotices source={source} controlLayout={controlLayout} onFrameChange={setNoticeFrame} />
       <LayersPopover source={source} buttonFrame={controlLayout.frames.camera} />
     </>
   );

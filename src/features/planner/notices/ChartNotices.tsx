@@ -3,6 +3,7 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { isChartAvailableOffline } from '../../../chart/chartCoverage';
+import type { Rect } from '../../../domain/geo';
 import { useAutosave, useSetting } from '../../../store/hooks';
 import { spacing } from '../../../ui/theme';
 import { MessagePill } from '../../../ui/toast/MessagePill';
@@ -40,18 +41,25 @@ function TopNotice({ source }: { source: ChartSource }) {
   return null;
 }
 
+type ChartNoticesProps = {
+  source: ChartSource;
+  controlLayout: ControlLayout;
+  /** Reports the strip of the chart that holds the notice, or `null` when there is none. */
+  onFrameChange: (frame: Rect | null) => void;
+};
+
 /** The banner or hint under the top toolbars. */
-export function ChartNotices({ source, controlLayout }: { source: ChartSource; controlLayout: ControlLayout }) {
+export function ChartNotices({ source, controlLayout, onFrameChange }: ChartNoticesProps) {
   const { visibleFrame, isChartHidden } = usePlannerLayout();
   if (isChartHidden) return null;
   const { arrangement, frames } = controlLayout;
   const lowestToolbar = arrangement === 'tabletPortrait' ? frames.history : frames.navigation;
+  const top = lowestToolbar.y + lowestToolbar.height + spacing.md;
   return (
     <View
-      style={[
-        styles.notices,
-        { left: visibleFrame.x, width: visibleFrame.width, top: lowestToolbar.y + lowestToolbar.height },
-      ]}
+      testID="chart-notices"
+      onLayout={({ nativeEvent: { layout } }) => onFrameChange(layout.height > 0 ? layout : null)}
+      style={[styles.notices, { left: visibleFrame.x, width: visibleFrame.width, top }]}
     >
       <TopNotice source={source} />
     </View>
@@ -62,7 +70,6 @@ const styles = StyleSheet.create({
   notices: {
     position: 'absolute',
     alignItems: 'center',
-    paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
