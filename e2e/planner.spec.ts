@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { buildVirginIslandsWeek } from '../test/support/voyageBuilders';
+import { buildLoopVoyage, buildVirginIslandsWeek } from '../test/support/voyageBuilders';
 import { getButton, moveSheet, swipeRowLeft } from './support/planner';
 import { openPreview, waitForAutosave } from './support/preview';
 import { expect, test } from './support/test';
@@ -45,6 +45,18 @@ test('dragging the slider to its end re-times the day at 15 knots', async ({ pag
   await page.mouse.up();
 
   await expect(page.getByTestId('day-card')).toContainText('12.5 nm0 h 50 m');
+});
+
+test('a day that scrolls into view during a slider gesture shows its new time', async ({ page }) => {
+  const voyage = buildLoopVoyage({ waypointCount: 100, dayCount: 30 });
+  await openPreview(page, { voyages: [voyage] });
+  await moveSheet(page, 'Full height');
+  await page.getByTestId('speed-slider').hover();
+  await page.mouse.down();
+  await page.mouse.move(2000, 780, { steps: 60 });
+  await getButton(page, /^Day 30,/).scrollIntoViewIfNeeded();
+
+  await expect(getButton(page, /^Day 30,/)).toContainText('5.6 nm0 h 22 m'); // 5.55 nm at 15 knots.
 });
 
 test('swiping a row uncovers the button that deletes its waypoint', async ({ page }) => {
