@@ -24,7 +24,11 @@ export async function setConnectivity(page: Page, isOnline: boolean): Promise<vo
   }, isOnline);
 }
 
-export async function waitForAutosave(page: Page): Promise<void> {
-  // Timers fire in order, so this one follows the app's however busy the page is.
-  await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), 3 * AUTOSAVE_DELAY_MS);
+/** Timers fire in order, so this one follows every shorter timer of the app, however busy the page is. */
+export async function waitForPageTimer(page: Page, delayMs: number): Promise<void> {
+  await page.evaluate((timeoutMs) => new Promise((resolve) => setTimeout(resolve, timeoutMs)), delayMs);
+}
+
+export function waitForAutosave(page: Page): Promise<void> {
+  return waitForPageTimer(page, 3 * AUTOSAVE_DELAY_MS);
 }
