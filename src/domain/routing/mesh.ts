@@ -3,7 +3,8 @@ import type { Point } from '../geo';
 import type { CoastIndex } from './coastIndex';
 import { closeDeadEnds } from './deadEnds';
 import { calculateCrossProduct } from './lineGeometry';
-import { getNextHalfEdge, getStartVertex, listHalfEdges, triangulateSheet, type Triangulation } from './triangulation';
+import { triangulateSheet } from './triangulateSheet';
+import { getNextHalfEdge, getStartVertex, listHalfEdges, type Triangulation } from './triangulation';
 
 /** A triangulation with everything that the searches in it share. */
 export type Mesh = Triangulation & {

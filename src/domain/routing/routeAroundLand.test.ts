@@ -8,7 +8,8 @@ import { searchMesh } from './meshSearch';
 import { routeAroundLand } from './routeAroundLand';
 import { findNearestShorePoint } from './shore';
 import { simplifyPath } from './simplifyPath';
-import { BLOCKED, getTwin, listHalfEdges, triangulateSheet } from './triangulation';
+import { triangulateSheet } from './triangulateSheet';
+import { BLOCKED, getTwin, listHalfEdges } from './triangulation';
 
 const island = buildRectangle(4000, 4000, 7000, 7000);
 const islandCoast = buildTestCoast(island);
@@ -26,6 +27,21 @@ function findRoute(coast: CoastIndex, from: Coordinate, to: Coordinate) {
 describe('triangulateSheet', () => {
   it('blocks the four edges of the sheet and both sides of each coast segment', () => {
     expect(triangulateSheet(islandCoast).twins.filter((twin) => twin === BLOCKED)).toHaveLength(4 + 2 * 4);
+  });
+
+  it('blocks a long coast segment that rocks on both sides keep out of a Delaunay triangulation', () => {
+    const rocks = [2000, 4100, 6300, 8000].flatMap((x) => [
+      buildRing([x, 5200], [x + 60, 5210], [x, 5260]),
+      buildRing([x, 4700], [x + 70, 4710], [x, 4790]),
+    ]);
+    const coast = buildTestCoast(buildRectangle(1000, 5000, 9000, 5050), ...rocks);
+    const { twins } = triangulateSheet(coast);
+    expect(twins.filter((twin) => twin === BLOCKED)).toHaveLength(4 + 2 * coast.segments.length);
+  });
+
+  it('rejects coasts that cross each other', () => {
+    const coast = buildTestCoast(island, buildRectangle(6100, 6200, 8000, 9000));
+    expect(() => triangulateSheet(coast)).toThrow('edges must not cross');
   });
 
   it('shares the vertex where two islands touch', () => {
