@@ -43,8 +43,8 @@ export function CoastlineChart(parentProps: BuiltInChartProps) {
 
   const layout = useLabelLayout(props, settledCamera);
   const { fontScale } = layout.space;
-  const pins = useMemo(() => sortPinsBottomToTop(scene.pins), [scene.pins]);
-  const pinTargets = usePinTargets(isReadOnly ? [] : pins, fontScale);
+  const stackedPins = useMemo(() => sortPinsBottomToTop(scene.pins), [scene.pins]);
+  const pinTargets = usePinTargets(isReadOnly ? [] : stackedPins, fontScale);
   const { gesture, draggedPin } = useChartGesture(camera, pinTargets, props);
 
   const source = useChartSource(props);
@@ -68,7 +68,7 @@ export function CoastlineChart(parentProps: BuiltInChartProps) {
           draggedPin={draggedPin}
         />
         <LabelLayer layout={layout} viewport={camera.viewport} />
-        <PinLayer pins={pins} fontScale={fontScale} viewport={camera.viewport} draggedPin={draggedPin} />
+        <PinLayer pins={scene.pins} fontScale={fontScale} viewport={camera.viewport} draggedPin={draggedPin} />
       </View>
     </GestureDetector>
   );

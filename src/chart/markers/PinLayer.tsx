@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, type DerivedValue, type SharedValue } from 
 import { convertCoordinateToScreen, type Viewport } from '../../domain/geo';
 import { sizes } from '../../ui/theme';
 import type { PinPosition } from '../gestures/pinTargets';
+import { getPinZIndex } from '../pins/pinMetrics';
 import { PinView } from '../pins/PinView';
 import { useDeferredPinNumbers } from '../pins/useDeferredPinNumbers';
 import type { ScenePin } from '../scene/buildChartScene';
@@ -26,13 +27,13 @@ const AnimatedPin = memo(function AnimatedPin(props: ScenePin & SharedPinProps &
     return { opacity: opacity.get(), transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }] };
   });
   return (
-    <Animated.View testID={`pin-${pin.pinNumber}`} style={[styles.pin, animatedStyle]}>
+    <Animated.View testID={`pin-${pin.pinNumber}`} style={[styles.pin, { zIndex: getPinZIndex(pin) }, animatedStyle]}>
       <PinView pin={pin} fontScale={fontScale} />
     </Animated.View>
   );
 });
 
-/** `pins` is ordered bottom first. */
+/** Stacks the pins by `zIndex`, because moving a view among its siblings can cancel the touch that holds it. */
 export function PinLayer({ pins, ...sharedProps }: SharedPinProps & { pins: readonly ScenePin[] }) {
   const [initialIds] = useState(() => new Set(pins.map((pin) => pin.waypointId)));
   return useDeferredPinNumbers(pins).map((pin) => (

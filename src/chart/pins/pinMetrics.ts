@@ -1,3 +1,4 @@
+import { MAX_WAYPOINT_COUNT } from '../../domain/voyage';
 import type { ScenePin } from '../scene/buildChartScene';
 
 const PIN_METRICS = {
@@ -20,12 +21,14 @@ export function getPinMetrics({ isActive, isSelected, isBase, pinNumber }: Scene
   };
 }
 
-function getStackingRank({ isActive, isSelected, pinNumber }: ScenePin): number {
-  if (isActive) return Number.MAX_SAFE_INTEGER;
+/** At least 1, so that every pin lies above the labels. */
+export function getPinZIndex({ isActive, isSelected, pinNumber }: ScenePin): number {
+  const middleZIndex = MAX_WAYPOINT_COUNT + 1;
+  if (isActive) return 2 * middleZIndex;
   // The selected day shows its newest stop on top. Elsewhere a loop's base shows pin 1.
-  return isSelected ? pinNumber : -pinNumber;
+  return middleZIndex + (isSelected ? pinNumber : -pinNumber);
 }
 
 export function sortPinsBottomToTop(pins: readonly ScenePin[]): ScenePin[] {
-  return [...pins].sort((first, second) => getStackingRank(first) - getStackingRank(second));
+  return [...pins].sort((first, second) => getPinZIndex(first) - getPinZIndex(second));
 }
