@@ -40,7 +40,7 @@ export function createPackManager(host: TileHost, files: PackFiles, isOnline: Ob
     }
   }
 
-  function restoreOnce(): Promise<void> {
+  function restorePacksOnce(): Promise<void> {
     restoration ??= restorePacks(store, files).then(failDownloadsIfOffline);
     return restoration;
   }
@@ -64,7 +64,7 @@ export function createPackManager(host: TileHost, files: PackFiles, isOnline: Ob
     pausePack,
     watchConnectivity: () => isOnline.subscribe(failDownloadsIfOffline),
     async setForeground(isForeground) {
-      await restoreOnce();
+      await restorePacksOnce();
       queue.setEnabled(isForeground);
     },
     countPackTiles(regionId) {
@@ -74,7 +74,7 @@ export function createPackManager(host: TileHost, files: PackFiles, isOnline: Ob
     },
     async requestPack(regionId) {
       // Either of these would overwrite the request when it ends.
-      await Promise.allSettled([restoreOnce(), deletionsByRegionId.get(regionId)]);
+      await Promise.allSettled([restorePacksOnce(), deletionsByRegionId.get(regionId)]);
       const lastRegionId = listRegionIdsInState(store, 'downloading').at(-1);
       const queueIndex = lastRegionId ? getPack(store, lastRegionId).queueIndex + 1 : 0;
       applyPackEvent(store, regionId, { type: 'requested', queueIndex });

@@ -33,7 +33,7 @@ const AnimatedPin = memo(function AnimatedPin(props: ScenePin & SharedPinProps &
   );
 });
 
-/** Stacks the pins by `zIndex`, because moving a view among its siblings can cancel the touch that holds it. */
+/** Stacks the pins by `zIndex`, because a reordered DOM node loses its pointer capture. iOS reorders the views itself. */
 export function PinLayer({ pins, ...sharedProps }: SharedPinProps & { pins: readonly ScenePin[] }) {
   const [initialIds] = useState(() => new Set(pins.map((pin) => pin.waypointId)));
   return useDeferredPinNumbers(pins).map((pin) => (

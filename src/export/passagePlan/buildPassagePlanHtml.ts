@@ -4,7 +4,7 @@ import type { UnitSystem } from '../../domain/format';
 import { buildRoute, type DayRoute, type Voyage } from '../../domain/voyage';
 import type { RouteImageOptions } from '../../render/renderRouteImage';
 import { buildDaySection } from './daySection';
-import { html, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 import { buildOverviewSection } from './overviewSection';
 import { calculateChartHeight, CONTENT_WIDTH, paginateBlocks, type Block } from './pageLayout';
 import type { Section } from './Section';
@@ -18,7 +18,7 @@ export type PassagePlanAssets = {
 };
 
 function renderPage(blocks: Block[], pageNumber: number, pageCount: number): Markup {
-  return html`<section class="page">
+  return buildMarkup`<section class="page">
     ${blocks.map(({ markup }) => markup)}
     <footer>
       <p><b>${DISCLAIMER.title}.</b> Bearings are true. Times are local. ${COASTLINE_CREDIT}<br />${DISCLAIMER.text}</p>
@@ -46,7 +46,7 @@ export async function buildPassagePlanHtml(
   const pages = await paginateSection(buildOverviewSection(voyage, days, unit));
   for (const day of days) pages.push(...(await paginateSection(buildDaySection(day, unit), day)));
 
-  return html`<!doctype html>
+  return buildMarkup`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />

@@ -3,7 +3,7 @@ import { formatClockTime, formatShortDuration } from '../../domain/format';
 import type { DaySchedule } from '../../domain/schedule';
 import { buildDaylightPaths, DAYLIGHT_VIEW_BOX, type TimeSpan } from '../../ui/daylightPaths';
 import { COLORS, getDayColor } from '../../ui/theme';
-import { html, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 import type { Block } from './pageLayout';
 import { TEXT_METRICS } from './styleSheet';
 import { buildParagraphBlocks, buildWarningBlock } from './textBlocks';
@@ -16,7 +16,7 @@ function renderBar({ dayNumber, schedule }: PlannedDay, daylightSpan: TimeSpan):
   const { daylightFill, daylightStroke, nightFill, warning } = COLORS.light;
   const { fill: dayFill } = getDayColor(dayNumber, 'light');
   const paths = buildDaylightPaths(schedule, daylightSpan);
-  return html`<svg
+  return buildMarkup`<svg
     viewBox="0 0 ${DAYLIGHT_VIEW_BOX.width} ${DAYLIGHT_VIEW_BOX.height}"
     preserveAspectRatio="none"
     style="width: 100%; height: ${BAR_HEIGHT}pt"
@@ -50,8 +50,8 @@ export function buildDaylightBlocks(day: PlannedDay): Block[] {
       : [buildWarningBlock('The sun does not rise on this day')];
   }
   const daylightSpan = { start: daylight.sunrise.minuteOfDay, end: daylight.sunset.minuteOfDay };
-  const arrival = arrivalMinuteOfDay !== null && html`<b>Arrive ${formatClockTime(arrivalMinuteOfDay)}</b> · `;
-  const markup = html`<div style="padding-top: ${BAR_MARGIN}pt">
+  const arrival = arrivalMinuteOfDay !== null && buildMarkup`<b>Arrive ${formatClockTime(arrivalMinuteOfDay)}</b> · `;
+  const markup = buildMarkup`<div style="padding-top: ${BAR_MARGIN}pt">
     ${renderBar(day, daylightSpan)}
     <p class="sunTimes">
       <span>Sunrise ${formatClockTime(daylightSpan.start)}</span>

@@ -11,6 +11,6 @@ function serializeValue(value: MarkupValue): string {
 }
 
 /** A template tag that escapes every interpolated string, so that a user's text stays text. */
-export function html(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
+export function buildMarkup(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
   return { source: literals.map((literal, index) => literal + serializeValue(values[index])).join('') };
 }

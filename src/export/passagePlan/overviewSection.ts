@@ -14,7 +14,7 @@ import { PENNANT } from '../../ui/DayBadge';
 import { listDayWarnings } from '../../ui/dayWarnings';
 import { getDayColor } from '../../ui/theme';
 import { buildFootnoteBlocks } from './footnotes';
-import { html, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 import type { Section } from './Section';
 import { buildTableBlocks, renderClockTime, type Columns, type Row } from './tableBlocks';
 import { buildContinuationBlock, buildHeadingBlock } from './textBlocks';
@@ -33,7 +33,7 @@ const NO_VALUE = '–';
 
 function renderPennant({ dayNumber, isLayDay }: PlannedDay): Markup {
   const { fill, numeral } = getDayColor(dayNumber, 'light');
-  return html`<svg viewBox="0 0 ${PENNANT.width} ${PENNANT.height}" style="width: 22pt">
+  return buildMarkup`<svg viewBox="0 0 ${PENNANT.width} ${PENNANT.height}" style="width: 22pt">
     <path
       d="${PENNANT.path}"
       fill="${isLayDay ? 'none' : fill}"

@@ -1,5 +1,5 @@
 import { formatClockTime } from '../../domain/format';
-import { html, type Markup, type MarkupValue } from './markup';
+import { buildMarkup, type Markup, type MarkupValue } from './markup';
 import { estimateTextHeight, type Block } from './pageLayout';
 import { TEXT_METRICS } from './styleSheet';
 import { renderWarning } from './textBlocks';
@@ -16,7 +16,8 @@ export type Row = { number: MarkupValue; name: string; warnings: string[]; figur
 
 function renderCells(columns: Columns, values: MarkupValue[]): Markup[] {
   return columns.map(
-    ({ width, align }, index) => html`<div class="cell ${align}" style="width: ${width}pt">${values[index]}</div>`,
+    ({ width, align }, index) =>
+      buildMarkup`<div class="cell ${align}" style="width: ${width}pt">${values[index]}</div>`,
   );
 }
 
@@ -24,16 +25,16 @@ function buildRowBlock(columns: Columns, { number, name, warnings, figures }: Ro
   const nameHeight = estimateTextHeight(name, TEXT_METRICS.rowName, columns[1].width);
   const warningHeight = warnings.length * TEXT_METRICS.warning.lineHeight;
   const height = Math.max(nameHeight + warningHeight + ROW_PADDING, MIN_ROW_HEIGHT);
-  const nameCell = [html`<div class="name">${name}</div>`, warnings.map(renderWarning)];
+  const nameCell = [buildMarkup`<div class="name">${name}</div>`, warnings.map(renderWarning)];
   const cells = renderCells(columns, [number, nameCell, ...figures]);
-  return { height, markup: html`<div class="row" style="min-height: ${height}pt">${cells}</div>` };
+  return { height, markup: buildMarkup`<div class="row" style="min-height: ${height}pt">${cells}</div>` };
 }
 
 export function buildTableBlocks(columns: Columns, rows: Row[]): Block[] {
   const titles = columns.map(({ title }) => title);
   const header = {
     height: HEADER_HEIGHT,
-    markup: html`<div class="row tableHeader" style="height: ${HEADER_HEIGHT}pt">${renderCells(columns, titles)}</div>`,
+    markup: buildMarkup`<div class="row tableHeader" style="height: ${HEADER_HEIGHT}pt">${renderCells(columns, titles)}</div>`,
   };
   return [header, ...rows.map((row) => ({ ...buildRowBlock(columns, row), continuationHeader: header }))];
 }
@@ -41,5 +42,5 @@ export function buildTableBlocks(columns: Columns, rows: Row[]): Block[] {
 /** The "+1 day" of a time after midnight goes under it, so that it fits its column. */
 export function renderClockTime(minuteOfDay: number): Markup {
   const [time, ...dayOffsetWords] = formatClockTime(minuteOfDay).split(' ');
-  return html`${time}${dayOffsetWords.length > 0 && html`<small>${dayOffsetWords.join(' ')}</small>`}`;
+  return buildMarkup`${time}${dayOffsetWords.length > 0 && buildMarkup`<small>${dayOffsetWords.join(' ')}</small>`}`;
 }

@@ -1,5 +1,5 @@
 import { formatDistance, formatDuration, type UnitSystem } from '../../domain/format';
-import { html, type Markup } from './markup';
+import { buildMarkup, type Markup } from './markup';
 import { CONTENT_WIDTH, estimateTextHeight, type Block } from './pageLayout';
 import { TEXT_METRICS } from './styleSheet';
 
@@ -8,7 +8,7 @@ const HEADING_GAP = 12;
 /** What the distance and duration leave of a title's line. */
 const TITLE_WIDTH = 330;
 
-const WARNING_ICON = html`<svg
+const WARNING_ICON = buildMarkup`<svg
   viewBox="0 0 24 24"
   fill="none"
   stroke="currentColor"
@@ -20,13 +20,13 @@ const WARNING_ICON = html`<svg
 </svg>`;
 
 export function renderWarning(text: string): Markup {
-  return html`<div class="warning">${WARNING_ICON} ${text}</div>`;
+  return buildMarkup`<div class="warning">${WARNING_ICON} ${text}</div>`;
 }
 
 /** Sets the unit symbols of a text such as "2 h 24 m" in italics. */
 function renderMetric(text: string): Markup {
-  const words = text.split(' ').map((word) => (/\d/.test(word) ? html` ${word}` : html`<i> ${word}</i>`));
-  return html`<div class="metric">${words}</div>`;
+  const words = text.split(' ').map((word) => (/\d/.test(word) ? buildMarkup` ${word}` : buildMarkup`<i> ${word}</i>`));
+  return buildMarkup`<div class="metric">${words}</div>`;
 }
 
 type Heading = { overline: string; title: string; distanceNm: number; underwayMinutes: number; unit: UnitSystem };
@@ -35,7 +35,7 @@ export function buildHeadingBlock({ overline, title, distanceNm, underwayMinutes
   const metrics = distanceNm > 0 ? [formatDistance(distanceNm, unit), formatDuration(underwayMinutes)] : [];
   return {
     height: TEXT_METRICS.overline.lineHeight + estimateTextHeight(title, TEXT_METRICS.title, TITLE_WIDTH) + HEADING_GAP,
-    markup: html`<header style="padding-bottom: ${HEADING_GAP}pt">
+    markup: buildMarkup`<header style="padding-bottom: ${HEADING_GAP}pt">
       <p class="overline">${overline}</p>
       <div class="titleRow">
         <h1>${title}</h1>
@@ -46,17 +46,20 @@ export function buildHeadingBlock({ overline, title, distanceNm, underwayMinutes
 }
 
 export function buildContinuationBlock(overline: string): Block {
-  return { height: TEXT_METRICS.overline.lineHeight, markup: html`<p class="overline">${overline} · continued</p>` };
+  return {
+    height: TEXT_METRICS.overline.lineHeight,
+    markup: buildMarkup`<p class="overline">${overline} · continued</p>`,
+  };
 }
 
 export function buildChartBlock(dataUri: string, height: number): Block {
-  return { height, markup: html`<img alt="Chart" src="${dataUri}" style="width: 100%; height: ${height}pt" />` };
+  return { height, markup: buildMarkup`<img alt="Chart" src="${dataUri}" style="width: 100%; height: ${height}pt" />` };
 }
 
 export function buildWarningBlock(text: string): Block {
   return {
     height: PARAGRAPH_GAP + estimateTextHeight(text, TEXT_METRICS.warning, CONTENT_WIDTH),
-    markup: html`<div style="padding-top: ${PARAGRAPH_GAP}pt">${renderWarning(text)}</div>`,
+    markup: buildMarkup`<div style="padding-top: ${PARAGRAPH_GAP}pt">${renderWarning(text)}</div>`,
   };
 }
 
@@ -67,7 +70,7 @@ export function buildParagraphBlocks(text: string, variant: 'footnote' | 'note')
     const gap = index === 0 ? PARAGRAPH_GAP : 0;
     return {
       height: gap + estimateTextHeight(line, TEXT_METRICS[variant], CONTENT_WIDTH),
-      markup: html`<p class="${variant}" style="margin-top: ${gap}pt">${line}</p>`,
+      markup: buildMarkup`<p class="${variant}" style="margin-top: ${gap}pt">${line}</p>`,
     };
   });
 }

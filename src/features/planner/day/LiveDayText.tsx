@@ -11,7 +11,7 @@ type LiveDayTextProps = Pick<TextProps, 'variant' | 'color'> & {
   formatText: (day: PlannedDay) => string;
 };
 
-function detectOffScreen(view: NativeText | null, onOffScreen: () => void): void {
+function measureVisibility(view: NativeText | null, onOffScreen: () => void): void {
   view?.measureInWindow((_x, y, _width, height) => {
     if (y + height < 0 || y > Dimensions.get('window').height) onOffScreen();
   });
@@ -21,15 +21,15 @@ function detectOffScreen(view: NativeText | null, onOffScreen: () => void): void
 export function LiveDayText({ dayNumber, formatText, variant, color }: LiveDayTextProps) {
   const state = usePlannerState();
   const textRef = useRef<NativeText>(null);
-  const subscribe = useCallback(
+  const subscribeToFigures = useCallback(
     (listener: () => void) =>
-      subscribeWhileOnScreen(state, (onOffScreen) => detectOffScreen(textRef.current, onOffScreen), listener),
+      subscribeWhileOnScreen(state, (onOffScreen) => measureVisibility(textRef.current, onOffScreen), listener),
     [state],
   );
   const getText = () => formatText(getItemAt(state.liveFigures.getValue().days, dayNumber - 1));
   return (
     <Text ref={textRef} variant={variant} color={color}>
-      {useSyncExternalStore(subscribe, getText)}
+      {useSyncExternalStore(subscribeToFigures, getText)}
     </Text>
   );
 }
